@@ -1,0 +1,21 @@
+import type { FrameStore } from '../../core/services/radarMap';
+
+export interface MemoryFrameStore extends FrameStore {
+  /** The stored PNG files by URL. */
+  images: ReadonlyMap<string, Uint8Array>;
+}
+
+export function createMemoryFrameStore(): MemoryFrameStore {
+  const images = new Map<string, Uint8Array>();
+  return {
+    images,
+    writeImage(id, png) {
+      const url = `memory://${id}.png`;
+      images.set(url, png);
+      return url;
+    },
+    deleteImage(url) {
+      images.delete(url);
+    },
+  };
+}
