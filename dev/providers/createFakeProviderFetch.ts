@@ -4,6 +4,11 @@ import { handleRadarRequest } from './brightSkyRadar';
 import { handleWeatherRequest } from './brightSkyWeather';
 import type { EndpointRequest } from './endpoint';
 import { createFaultResponse, waitForResponse } from './faults';
+import {
+  createQuotaResponse,
+  handleNameSearchRequest,
+  handlePostalCodeSearchRequest,
+} from './geoNames';
 import { handleForecastRequest } from './metNorway';
 
 export interface FakeProviderOptions {
@@ -23,6 +28,11 @@ const ROUTES: Record<string, Route> = {
   },
   '/radar': { faultKey: 'radarFault', handleRequest: handleRadarRequest },
   '/weather': { faultKey: 'gustFault', handleRequest: handleWeatherRequest },
+  '/searchJSON': { faultKey: 'searchFault', handleRequest: handleNameSearchRequest },
+  '/postalCodeSearchJSON': {
+    faultKey: 'searchFault',
+    handleRequest: handlePostalCodeSearchRequest,
+  },
 };
 
 /** A `fetch` that answers as MET Norway, Bright Sky and GeoNames. It ignores the URL's host. */
@@ -36,6 +46,8 @@ export function createFakeProviderFetch({ clock, getScenario }: FakeProviderOpti
     const fault = scenario[route.faultKey];
     await waitForResponse(fault, init.signal);
     const request = { query, headers: new Headers(init.headers), now: clock.now(), scenario };
+    const isOverQuota = route.faultKey === 'searchFault' && fault === 'rateLimited';
+    if (isOverQuota) return createQuotaResponse(request);
     return createFaultResponse(fault) ?? route.handleRequest(request);
   };
 }
