@@ -54,7 +54,10 @@ function getCloudCover(preset: PresetDefinition, parcel: Parcel, precipMm: numbe
     preset.fairCloudCover * getSmoothStep(0.3, 0.75, sampleVariation(parcel, 11, SEEDS.cloud));
   const frontCover = getSmoothStep(0, 0.7, getFrontStrength(preset, parcel));
   const bandCover = preset.shower ? 0.9 * getSmoothStep(9, 1, Math.abs(parcel.arrivalHours)) : 0;
-  const showerCover = 0.7 * getSmoothStep(0, 0.2, precipMm);
+  const systemStrength = Math.max(
+    ...preset.systems.map((system) => getSystemStrength(system, parcel)),
+  );
+  const showerCover = 0.4 * systemStrength + 0.3 * getSmoothStep(0, 0.2, precipMm);
   return interpolate(fairCover, 1, Math.max(frontCover, bandCover, showerCover));
 }
 

@@ -4,7 +4,7 @@ import { getSmoothStep, interpolate, sampleFractalNoise } from './noise';
 import type { PresetDefinition, WeatherSystem } from './presets';
 import { getSystemStrength } from './systems';
 
-const SEEDS = { showers: 10, steadyRain: 20, bandOutline: 30, bandCores: 40 };
+const SEEDS = { showers: 1201, steadyRain: 20, bandOutline: 30, bandCores: 40 };
 const OCTAVE_COUNT = 5;
 /** Showers form where the noise exceeds this value, on about a fifth of the area. */
 const SHOWER_NOISE_THRESHOLD = 0.58;
@@ -26,16 +26,16 @@ function getScatteredShowerRate(strength: number, parcel: Parcel): number {
   const threshold = interpolate(1, SHOWER_NOISE_THRESHOLD, Math.sqrt(activity));
   const excess = Math.max(sampleTexture(parcel, 55, SEEDS.showers) - threshold, 0);
   // Wide fringes of light rain around small, intense cores.
-  return 14 * excess + 1500 * excess * excess * excess;
+  return 11 * excess + 900 * excess * excess * excess;
 }
 
 function getSystemRate(system: WeatherSystem, parcel: Parcel): number {
   const strength = getSystemStrength(system, parcel);
   if (strength === 0) return 0;
   if (system.rateMmPerHour === undefined) return getScatteredShowerRate(strength, parcel);
-  const texture = 2 * sampleTexture(parcel, 30, SEEDS.steadyRain);
+  const texture = (2 * sampleTexture(parcel, 30, SEEDS.steadyRain)) ** 2;
   // The subtraction frays the edges of the band.
-  return system.rateMmPerHour * strength * Math.max(texture - 0.7 * (1 - strength), 0);
+  return system.rateMmPerHour * strength * Math.max(texture - 0.6 * (1 - strength), 0);
 }
 
 /** A band that matches `stepsMm` exactly above the center and is irregular elsewhere. */

@@ -18,6 +18,7 @@ const TRANSLATIONS: readonly Translation[] = [
   ['Luxembourg', 'Luxemburg'],
   ['Milan', 'Mailand'],
   ['Moscow', 'Moskau'],
+  ['Munich', 'München'],
   ['Naples', 'Neapel'],
   ['Nice', 'Nizza'],
   ['Nuremberg', 'Nürnberg'],
