@@ -26,7 +26,7 @@ const VALUE_GETTERS: Record<ForecastAlertType, (hour: ForecastHour) => number> =
   heavyRain: getPrecipitationRate,
 };
 
-function createRadarSample({ time, precipMm }: NowcastStep): RuleSample {
+export function createRadarSample({ time, precipMm }: NowcastStep): RuleSample {
   return { time, endTime: time + RADAR_STEP_MS, value: precipMm, isEstimated: false };
 }
 

@@ -1,0 +1,135 @@
+import { and, eq, exists, inArray, lte, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import type { Forecast } from '../../core/forecast/forecast';
+import { needsGustForecast, type GustForecast } from '../../core/forecast/gusts';
+import { MINUTE_MS, toIsoString, type Timestamp } from '../../core/time/duration';
+import type { Database, QueryRunner } from './connection';
+import type { LocationRow } from './registrationRows';
+import { DUE_IMMEDIATELY, forecastLocations, rules } from './schema';
+import { equalsAny } from './sqlExpressions';
+
+/** MET Norway's limit for polling on behalf of push notifications. */
+const MIN_FORECAST_INTERVAL_MS = 10 * MINUTE_MS;
+const REFRESH_RETRY_DELAY_MS = 2 * MINUTE_MS;
+
+export type ForecastLocation = typeof forecastLocations.$inferSelect;
+export type CachedResource = 'forecast' | 'gusts';
+
+/** Creates the missing locations, and locks all of `locationRows` in their order. */
+export async function requestLocationEvaluations(
+  transaction: QueryRunner,
+  locationRows: readonly LocationRow[],
+): Promise<void> {
+  if (locationRows.length === 0) return;
+  const dueTimes = { forecastDueAt: DUE_IMMEDIATELY, evaluationDueAt: DUE_IMMEDIATELY };
+  await transaction
+    .insert(forecastLocations)
+    .values(locationRows.map((row) => ({ ...row, ...dueTimes })))
+    .onConflictDoUpdate({
+      target: forecastLocations.key,
+      set: { evaluationDueAt: DUE_IMMEDIATELY },
+    });
+}
+
+/**
+ * The location whose `resource` has been due the longest. The claim postpones the due time, which
+ * keeps other instances away and schedules the retry of a request that fails.
+ */
+export async function claimLocationRefresh(
+  database: Database,
+  resource: CachedResource,
+  now: Timestamp,
+): Promise<ForecastLocation | undefined> {
+  const dueField = `${resource}DueAt` as const;
+  const needsResource = resource === 'gusts' ? eq(rules.type, 'wind') : undefined;
+  const dependentRules = database
+    .select({ key: rules.key })
+    .from(rules)
+    .where(and(eq(rules.locationKey, forecastLocations.key), needsResource));
+  const oldestLocation = database
+    .select({ key: forecastLocations.key })
+    .from(forecastLocations)
+    .where(and(lte(forecastLocations[dueField], now), exists(dependentRules)))
+    .orderBy(forecastLocations[dueField])
+    .limit(1)
+    .for('no key update', { skipLocked: true });
+  const [location] = await database
+    .update(forecastLocations)
+    .set({ [dueField]: now + REFRESH_RETRY_DELAY_MS })
+    .where(eq(forecastLocations.key, oldestLocation))
+    .returning();
+  return location;
+}
+
+async function saveWeather(
+  database: Database,
+  locationKey: string,
+  values: PgUpdateSetSource<typeof forecastLocations>,
+): Promise<void> {
+  await database
+    .update(forecastLocations)
+    .set({ ...values, evaluationDueAt: DUE_IMMEDIATELY })
+    .where(eq(forecastLocations.key, locationKey));
+}
+
+export function saveForecast(
+  database: Database,
+  locationKey: string,
+  forecast: Forecast,
+): Promise<void> {
+  const { fetchedAt, expiresAt } = forecast;
+  return saveWeather(database, locationKey, {
+    forecast,
+    forecastDueAt: Math.max(expiresAt, fetchedAt + MIN_FORECAST_INTERVAL_MS),
+    gustsDueAt: needsGustForecast(forecast, fetchedAt)
+      ? sql`coalesce(${forecastLocations.gustsDueAt}, ${toIsoString(DUE_IMMEDIATELY)})`
+      : null,
+  });
+}
+
+export function saveGusts(
+  database: Database,
+  locationKey: string,
+  gusts: GustForecast,
+): Promise<void> {
+  const gustsDueAt = Math.max(gusts.expiresAt, gusts.fetchedAt + REFRESH_RETRY_DELAY_MS);
+  return saveWeather(database, locationKey, { gusts, gustsDueAt });
+}
+
+/** The claim lasts until `transaction` ends, and is undone if it rolls back. */
+export async function claimLocationEvaluations(
+  transaction: QueryRunner,
+  { now, nextDueAt, limit }: { now: Timestamp; nextDueAt: Timestamp; limit: number },
+): Promise<ForecastLocation[]> {
+  const locations = await transaction
+    .select()
+    .from(forecastLocations)
+    .where(lte(forecastLocations.evaluationDueAt, now))
+    .orderBy(forecastLocations.evaluationDueAt)
+    .limit(limit)
+    .for('no key update', { skipLocked: true });
+  const locationKeys = locations.map((location) => location.key);
+  await transaction
+    .update(forecastLocations)
+    .set({ evaluationDueAt: nextDueAt })
+    .where(equalsAny(forecastLocations.key, locationKeys));
+  return locations;
+}
+
+/** Makes every evaluation due, and the refresh of every forecast that is missing or expired. */
+export async function expediteLocations(database: Database, now: Timestamp): Promise<void> {
+  const { key, forecast, forecastDueAt } = forecastLocations;
+  // A locked location is being evaluated or is about to become due.
+  const unlockedKeys = database
+    .select({ key })
+    .from(forecastLocations)
+    .for('no key update', { skipLocked: true });
+  await database
+    .update(forecastLocations)
+    .set({
+      evaluationDueAt: DUE_IMMEDIATELY,
+      forecastDueAt: sql`case when (${forecast} ->> 'expiresAt')::numeric > ${now}
+        then ${forecastDueAt} else least(${forecastDueAt}, ${toIsoString(now)}) end`,
+    })
+    .where(inArray(key, unlockedKeys));
+}

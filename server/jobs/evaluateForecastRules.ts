@@ -1,0 +1,68 @@
+import { getRuleSamples } from '../../core/alerts/samples';
+import { MAX_FORECAST_AGE_MS, type Forecast } from '../../core/forecast/forecast';
+import { applyGustForecast } from '../../core/forecast/gusts';
+import { floorToInterval, HOUR_MS, type Timestamp } from '../../core/time/duration';
+import type { ServerContext } from '../context';
+import { runTransaction, type QueryRunner } from '../database/connection';
+import {
+  saveFiringChanges,
+  selectForecastRules,
+  type FiringChange,
+  type WatchedRule,
+} from '../database/firingStates';
+import { claimLocationEvaluations, type ForecastLocation } from '../database/forecastLocations';
+import { findFiringChange } from './firingChange';
+
+const LOCATIONS_PER_BATCH = 100;
+
+function getForecastWithGusts(
+  { forecast, gusts }: ForecastLocation,
+  now: Timestamp,
+): Forecast | null {
+  const hasRecentGusts = gusts !== null && now - gusts.fetchedAt <= MAX_FORECAST_AGE_MS;
+  return forecast && hasRecentGusts ? applyGustForecast(forecast, gusts) : forecast;
+}
+
+function evaluateLocation(
+  location: ForecastLocation,
+  rules: readonly WatchedRule[],
+  now: Timestamp,
+): FiringChange[] {
+  const weather = { forecast: getForecastWithGusts(location, now), nowcast: null };
+  // Wind rules wait for the first gust request, so that they fire on an estimate only if it fails.
+  const isAwaitingGusts = location.gustsDueAt !== null && location.gusts === null;
+  return rules
+    .filter((rule) => rule.type !== 'wind' || !isAwaitingGusts)
+    .flatMap((rule) => findFiringChange(rule, getRuleSamples(rule.type, weather, now), now) ?? []);
+}
+
+/** Returns the number of evaluated locations. */
+async function evaluateBatch(transaction: QueryRunner, now: Timestamp): Promise<number> {
+  const locations = await claimLocationEvaluations(transaction, {
+    now,
+    // The 24-hour window moves on the hour.
+    nextDueAt: floorToInterval(now, HOUR_MS) + HOUR_MS,
+    limit: LOCATIONS_PER_BATCH,
+  });
+  const locationKeys = locations.map((location) => location.key);
+  const rules = await selectForecastRules(transaction, locationKeys);
+  const changes = locations.flatMap((location) => {
+    const locationRules = rules.filter((rule) => rule.locationKey === location.key);
+    return evaluateLocation(location, locationRules, now);
+  });
+  await saveFiringChanges(transaction, changes, now);
+  return locations.length;
+}
+
+/** Evaluates the rules of every location that has new data, a new registration or a new hour. */
+export async function evaluateForecastRules(
+  { database, clock }: ServerContext,
+  signal?: AbortSignal,
+): Promise<void> {
+  while (!signal?.aborted) {
+    const locationCount = await runTransaction(database, (transaction) =>
+      evaluateBatch(transaction, clock.now()),
+    );
+    if (locationCount < LOCATIONS_PER_BATCH) return;
+  }
+}

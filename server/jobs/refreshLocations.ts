@@ -1,0 +1,65 @@
+import type { ServerContext } from '../context';
+import {
+  claimLocationRefresh,
+  saveForecast,
+  saveGusts,
+  type CachedResource,
+  type ForecastLocation,
+} from '../database/forecastLocations';
+import { waitForRequestSlot, type Provider } from '../database/requestBudgets';
+import { reportProviderFailure } from './providerFailure';
+
+interface ResourceSource {
+  provider: Provider;
+  refreshLocation(context: ServerContext, location: ForecastLocation): Promise<void>;
+}
+
+async function refreshForecast(
+  { database, metNorway }: ServerContext,
+  location: ForecastLocation,
+): Promise<void> {
+  const forecast = await metNorway.fetchForecast(location, location.forecast ?? undefined);
+  await saveForecast(database, location.key, forecast);
+}
+
+async function refreshGusts(
+  { database, brightSky, clock }: ServerContext,
+  location: ForecastLocation,
+): Promise<void> {
+  try {
+    await saveGusts(database, location.key, await brightSky.fetchGustForecast(location));
+  } catch (error) {
+    // An empty gust forecast lets the waiting wind rules use estimates until a retry succeeds.
+    const emptyGusts = { fetchedAt: clock.now(), expiresAt: clock.now(), gusts: [] };
+    if (!location.gusts) await saveGusts(database, location.key, emptyGusts);
+    throw error;
+  }
+}
+
+const SOURCES: Record<CachedResource, ResourceSource> = {
+  forecast: { provider: 'MET_NORWAY', refreshLocation: refreshForecast },
+  gusts: { provider: 'BRIGHT_SKY', refreshLocation: refreshGusts },
+};
+
+/**
+ * Refreshes `resource` wherever it is due, oldest first. Requests start at the rate of the
+ * provider's budget and overlap, so one that hangs delays no other location.
+ */
+export async function refreshLocations(
+  context: ServerContext,
+  resource: CachedResource,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { provider, refreshLocation } = SOURCES[resource];
+  const pendingRefreshes = new Set<Promise<void>>();
+  while (!signal?.aborted) {
+    const location = await claimLocationRefresh(context.database, resource, context.clock.now());
+    if (!location) break;
+    await waitForRequestSlot(context, provider);
+    const refresh = refreshLocation(context, location)
+      .catch((error) => reportProviderFailure(context, resource, error))
+      .finally(() => pendingRefreshes.delete(refresh));
+    pendingRefreshes.add(refresh);
+  }
+  await Promise.all(pendingRefreshes);
+}
