@@ -86,6 +86,7 @@ export function createHttpClient(serviceName: string, options: HttpClientOptions
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, timeoutMs);
+    if (request.signal?.aborted) abortRequest();
     request.signal?.addEventListener('abort', abortRequest);
     try {
       const response = await fetch(buildUrl(options.baseUrl, request), {

@@ -9,6 +9,7 @@ import { errorStatusSchema, nameSearchSchema, postalCodeSearchSchema } from './w
 
 export const GEO_NAMES_URL = 'https://secure.geonames.org';
 const MAX_RESULT_COUNT = 10;
+const MAX_FOREIGN_COUNT = 5;
 
 const AUTHORIZATION_ERROR_CODE = 10;
 /** No result, and postal code not found. */
@@ -46,6 +47,11 @@ function createStatusError(errorCode: number, httpStatus: number): RequestError 
   );
 }
 
+function isFilledByOneCountry(candidates: readonly PlaceCandidate[]): boolean {
+  const countries = new Set(candidates.map(({ country }) => country));
+  return candidates.length >= MAX_RESULT_COUNT && countries.size === 1;
+}
+
 export function createGeoNamesClient(options: HttpClientOptions, username: string): GeoNamesClient {
   const http = createHttpClient('GeoNames', options);
 
@@ -78,7 +84,7 @@ export function createGeoNamesClient(options: HttpClientOptions, username: strin
     return body?.postalCodes.map((area) => mapGermanPostalArea(area, language)) ?? [];
   }
 
-  async function searchByName(
+  async function fetchToponyms(
     nameFilter: NameFilter,
     { language, countryBias, signal }: PlaceSearchRequest,
   ): Promise<PlaceCandidate[]> {
@@ -93,6 +99,20 @@ export function createGeoNamesClient(options: HttpClientOptions, username: strin
     };
     const body = await fetchJson({ path: '/searchJSON', query, signal }, nameSearchSchema);
     return body?.geonames.map(mapToponym) ?? [];
+  }
+
+  /** With `countryBias`, hamlets such as Wienhausen can fill the page and hide Wien. */
+  async function searchByName(
+    nameFilter: NameFilter,
+    request: PlaceSearchRequest,
+  ): Promise<PlaceCandidate[]> {
+    const candidates = await fetchToponyms(nameFilter, request);
+    if (!request.countryBias || !isFilledByOneCountry(candidates)) return candidates;
+    const worldwide = await fetchToponyms(nameFilter, { ...request, countryBias: null });
+    const foreign = worldwide
+      .filter(({ country }) => country !== candidates[0]?.country)
+      .slice(0, MAX_FOREIGN_COUNT);
+    return [...candidates.slice(0, MAX_RESULT_COUNT - foreign.length), ...foreign];
   }
 
   async function searchPlaces(request: PlaceSearchRequest): Promise<PlaceCandidate[]> {

@@ -25,6 +25,11 @@ function restoreUmlauts(name: string): string {
   return name.replace(/[aou]e/gi, (digraph) => UMLAUTS[digraph.toLowerCase()] ?? digraph);
 }
 
+/** GeoNames reads punctuation in `q` as query operators. */
+function extractTerms(text: string): string {
+  return text.replace(/[\s!"&()*+/:;?[\\\]^{|}~-]+/g, ' ').trim();
+}
+
 /** `name_startsWith` matches a prefix; `q` matches whole words of the name, region and country. */
 function buildNameFilters(text: string): NameFilter[] {
   const [name, ...qualifiers] = text
@@ -33,11 +38,14 @@ function buildNameFilters(text: string): NameFilter[] {
     .filter(Boolean);
   if (!name) return [];
 
+  const qualifierTerms = extractTerms(qualifiers.join(' '));
+  const nameTerms = extractTerms(name);
+  const umlautName = restoreUmlauts(name);
   const filters: NameFilter[] = [];
-  if (qualifiers.length > 0) filters.push({ name_startsWith: name, q: qualifiers.join(' ') });
+  if (qualifierTerms) filters.push({ name_startsWith: name, q: qualifierTerms });
   filters.push({ name_startsWith: name });
-  if (restoreUmlauts(name) !== name) filters.push({ name_startsWith: restoreUmlauts(name) });
-  if (/[ /]/.test(name)) filters.push({ q: name.replaceAll('/', ' '), isNameRequired: 'true' });
+  if (umlautName !== name) filters.push({ name_startsWith: umlautName });
+  if (nameTerms.includes(' ')) filters.push({ q: nameTerms, isNameRequired: 'true' });
   return filters;
 }
 

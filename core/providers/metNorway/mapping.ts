@@ -1,5 +1,6 @@
 import type { ForecastHour } from '../../forecast/forecast';
 import { estimateGust } from '../../forecast/gusts';
+import { RequestError } from '../../http/requestError';
 import { HOUR_MS } from '../../time/duration';
 import type { TimeStep } from './wire';
 
@@ -32,5 +33,12 @@ function mapTimeStep(
 
 /** Drops steps without a period, which includes the final step of every response. */
 export function mapTimeSeries(steps: readonly TimeStep[]): ForecastHour[] {
-  return steps.flatMap((step, index) => mapTimeStep(step, steps[index + 1]) ?? []);
+  const hours = steps.flatMap((step, index) => mapTimeStep(step, steps[index + 1]) ?? []);
+  if (hours.length === 0) {
+    throw new RequestError(
+      'malformed',
+      `MET Norway response has no forecast period (stepCount=${steps.length})`,
+    );
+  }
+  return hours;
 }

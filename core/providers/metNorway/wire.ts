@@ -33,19 +33,12 @@ const timeStepSchema = z.object({
 
 export type TimeStep = z.infer<typeof timeStepSchema>;
 
-function hasPeriod({ data }: TimeStep): boolean {
-  return data.next_1_hours !== undefined || data.next_6_hours !== undefined;
-}
-
 function isAscending(steps: readonly TimeStep[]): boolean {
   return steps.every((step, index) => step.time > (steps[index - 1]?.time ?? -Infinity));
 }
 
 export const locationForecastSchema = z.object({
   properties: z.object({
-    timeseries: z
-      .array(timeStepSchema)
-      .refine((steps) => steps.some(hasPeriod), 'expected at least one forecast period')
-      .refine(isAscending, 'expected ascending times'),
+    timeseries: z.array(timeStepSchema).refine(isAscending, 'expected ascending times'),
   }),
 });
