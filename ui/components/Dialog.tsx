@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { SPACING, usePalette } from '../../theme';
+import { MessageCard, type MessageCardProps } from './MessageCard';
+
+interface DialogProps extends MessageCardProps {
+  /** Called for Android's back button. */
+  onDismiss: () => void;
+}
+
+/** A modal question that is visible while it is mounted. */
+export function Dialog({ onDismiss, ...cardProps }: DialogProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        onAccessibilityEscape={onDismiss}
+        style={{ backgroundColor: palette.scrim }}
+        contentContainerStyle={styles.content}
+      >
+        <MessageCard {...cardProps} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+});
