@@ -1,6 +1,7 @@
 import type { LiveActivityService } from './liveActivities';
 import type { LocationService } from './location';
 import type { NotificationService, PushReceiver } from './push';
+import type { FrameStore } from './radarMap';
 import type {
   AppConfig,
   AppLifecycle,
@@ -13,6 +14,7 @@ import type {
   NetworkMonitor,
   OperatingSystem,
 } from './system';
+import type { WidgetPublisher } from './widgets';
 
 /** Everything external that works without a React tree. An entry point provides it. */
 export interface HeadlessServices {
@@ -31,4 +33,6 @@ export interface HeadlessServices {
   push: PushReceiver;
   notifications: NotificationService;
   liveActivities: LiveActivityService;
+  widgets: WidgetPublisher;
+  frameStore: FrameStore;
 }

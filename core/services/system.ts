@@ -45,6 +45,8 @@ export interface AppLifecycle {
   /** False while the system runs the app for a background task. */
   isForeground(): boolean;
   onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** The system runs `task` periodically while the app is closed. */
+  onBackgroundRefresh(task: () => Promise<void>): void;
 }
 
 export interface Haptics {
@@ -56,6 +58,8 @@ export interface OperatingSystem {
   getLocale(): DeviceLocale;
   /** Applies `appearance` to native controls such as the keyboard and switches. */
   setAppearance(appearance: Appearance): void;
+  /** The colour behind all screens, visible during rotation. */
+  setWindowColor(color: string): void;
   hideSplashScreen(): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;

@@ -1,0 +1,48 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { AlertRule } from '../core/alerts/rule';
+import type { Formatter } from '../core/i18n/formatter';
+import type { Place } from '../core/places/place';
+import type { Settings } from '../core/settings/settings';
+import type { Timestamp } from '../core/time/duration';
+import { useRuntime } from './RuntimeProvider';
+import type { Session } from './session';
+import {
+  selectCurrentPlace,
+  selectRulesOfPlace,
+  selectVisiblePlaces,
+  type UserData,
+} from './userData/userData';
+
+export function useSession<Selection>(selector: (session: Session) => Selection): Selection {
+  return useStore(useRuntime().session, selector);
+}
+
+/** `selector` may build an array or object; results are compared shallowly. */
+export function useUserData<Selection>(selector: (userData: UserData) => Selection): Selection {
+  return useStore(useRuntime().userData, useShallow(selector));
+}
+
+export function useFormatter(): Formatter {
+  return useSession((session) => session.formatter);
+}
+
+export function useNow(): Timestamp {
+  return useSession((session) => session.now);
+}
+
+export function useSettings(): Settings {
+  return useUserData((userData) => userData.settings);
+}
+
+export function usePlaces(): Place[] {
+  return useUserData(selectVisiblePlaces);
+}
+
+export function useCurrentPlace(): Place | undefined {
+  return useUserData(selectCurrentPlace);
+}
+
+export function useRules(placeId: string): AlertRule[] {
+  return useUserData((userData) => selectRulesOfPlace(userData, placeId));
+}

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { needsGustForecast } from '../../core/forecast/gusts';
+import type { PlaceWeather } from '../../core/forecast/placeWeather';
+import type { Coordinates } from '../../core/places/coordinates';
+import { isInRadarCoverage } from '../../core/radar/coverage';
+import { useSession } from '../hooks';
+import { useRuntime } from '../RuntimeProvider';
+import { combineForecasts } from './placeWeather';
+import { getForecastQuery, getGustQuery, getNowcastQuery } from './weatherQueries';
+
+export interface PlaceWeatherState {
+  /** Keeps its identity until the data changes. */
+  weather: PlaceWeather;
+  /** The latest request failed; `weather` may still hold cached data. */
+  hasForecastFailed: boolean;
+  /** The place is within radar coverage, and its first nowcast has neither arrived nor failed. */
+  isNowcastPending: boolean;
+}
+
+export function usePlaceWeather(location: Coordinates): PlaceWeatherState {
+  const runtime = useRuntime();
+  // iOS mounts the screens for a background task too, and MET Norway forbids requests then.
+  const isForeground = useSession((session) => session.isForeground);
+  const isCovered = isInRadarCoverage(location);
+
+  const { data: baseForecast, isError } = useQuery({
+    ...getForecastQuery(runtime, location),
+    enabled: isForeground,
+  });
+  const needsGusts =
+    baseForecast !== undefined && needsGustForecast(baseForecast, baseForecast.fetchedAt);
+  const { data: gustForecast } = useQuery({
+    ...getGustQuery(runtime, location),
+    enabled: isForeground && needsGusts,
+  });
+  const { data: nowcast = null, isPending } = useQuery({
+    ...getNowcastQuery(runtime, location),
+    enabled: isForeground && isCovered,
+  });
+
+  const forecast = useMemo(
+    () => combineForecasts(baseForecast, gustForecast),
+    [baseForecast, gustForecast],
+  );
+  const weather = useMemo(() => ({ forecast, nowcast }), [forecast, nowcast]);
+  return { weather, hasForecastFailed: isError, isNowcastPending: isCovered && isPending };
+}
