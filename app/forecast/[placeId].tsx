@@ -1,0 +1,1 @@
+export { ForecastLinkScreen as default } from '../../ui/forecast/ForecastLinkScreen';

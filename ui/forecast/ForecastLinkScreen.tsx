@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { NoPlacesScreen } from '../places/NoPlacesScreen';
+
+export function ForecastLinkScreen(): ReactNode {
+  return <NoPlacesScreen title="Nieselo" />;
+}
