@@ -21,8 +21,11 @@ function normalizeText(text: string): string {
     .replace(/\s+/g, ' ');
 }
 
-function restoreUmlauts(name: string): string {
-  return name.replace(/[aou]e/gi, (digraph) => UMLAUTS[digraph.toLowerCase()] ?? digraph);
+/** "St. Poelten" becomes "Sankt Pölten". */
+function restoreGermanSpelling(name: string): string {
+  return name
+    .replace(/^st[. ]+/i, 'Sankt ')
+    .replace(/[aou]e/gi, (digraph) => UMLAUTS[digraph.toLowerCase()] ?? digraph);
 }
 
 /** GeoNames reads punctuation in `q` as query operators. */
@@ -40,11 +43,11 @@ function buildNameFilters(text: string): NameFilter[] {
 
   const qualifierTerms = extractTerms(qualifiers.join(' '));
   const nameTerms = extractTerms(name);
-  const umlautName = restoreUmlauts(name);
+  const germanName = restoreGermanSpelling(name);
   const filters: NameFilter[] = [];
   if (qualifierTerms) filters.push({ name_startsWith: name, q: qualifierTerms });
   filters.push({ name_startsWith: name });
-  if (umlautName !== name) filters.push({ name_startsWith: umlautName });
+  if (germanName !== name) filters.push({ name_startsWith: germanName });
   if (nameTerms.includes(' ')) filters.push({ q: nameTerms, isNameRequired: 'true' });
   return filters;
 }

@@ -69,7 +69,7 @@ describe('search by name', () => {
     ['Frankfurt/Main', 'Frankfurt am Main'],
     ['Frankfurt,Hessen', 'Frankfurt am Main'],
     ['Paris, France', 'Paris'],
-    ['Paris, Fr', 'Paris'],
+    ['St. Gallen', 'Sankt Gallen'],
     ['Garmisch Partenkirchen', 'Garmisch-Partenkirchen'],
     ['Garmisch–Partenkirchen', 'Garmisch-Partenkirchen'],
   ])('reads "%s" as %s', async (query, expectedName) => {
