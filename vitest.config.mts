@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     // The phone's zone in the tests. Places in other zones must not be affected by it.
     env: { TZ: 'Europe/Berlin' },
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -7,14 +7,19 @@ import { getDefaultSettings, settingsSchema } from '../../core/settings/settings
 export const USER_DATA_KEY = 'nieselo.userData';
 export const USER_DATA_VERSION = 1;
 
-export const userDataSchema = z.object({
-  hasCompletedOnboarding: z.boolean(),
-  /** Includes My location while it is turned off, so that its rules are kept. */
-  places: z.array(placeSchema),
-  rules: z.array(alertRuleSchema),
-  selectedPlaceId: z.string().nullable(),
-  settings: settingsSchema,
-});
+export const userDataSchema = z
+  .object({
+    hasCompletedOnboarding: z.boolean(),
+    /** Includes My location while it is turned off, so that its rules are kept. */
+    places: z.array(placeSchema),
+    rules: z.array(alertRuleSchema),
+    selectedPlaceId: z.string().nullable(),
+    settings: settingsSchema,
+  })
+  .refine(
+    ({ places, rules }) => rules.every((rule) => places.some((place) => place.id === rule.placeId)),
+    'expected the placeId of every rule to be in places',
+  );
 
 /** Everything that the user has entered or chosen. */
 export type UserData = z.infer<typeof userDataSchema>;
