@@ -66,7 +66,7 @@ const config: ExpoConfig = {
         image: './assets/icons/splash-icon.png',
         imageWidth: 160,
         backgroundColor: '#F4EEE3',
-        dark: { backgroundColor: '#07132B' },
+        dark: { image: './assets/icons/splash-icon-dark.png', backgroundColor: '#07132B' },
       },
     ],
     '@maplibre/maplibre-react-native',
