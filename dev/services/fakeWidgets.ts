@@ -1,7 +1,35 @@
 import type { WidgetPublisher } from '../../core/services/widgets';
+import type { WidgetSnapshot } from '../../core/widgets/snapshot';
 
-export type FakeWidgets = WidgetPublisher;
+export interface FakeWidgets extends WidgetPublisher {
+  /** The latest published snapshot; null after `clear`. */
+  snapshot: WidgetSnapshot | null;
+  publishCount: number;
+  installedPlaceIds: (string | null)[];
+  requestRefresh(): Promise<void>;
+}
 
 export function createFakeWidgets(): FakeWidgets {
-  return {};
+  const refreshHandlers = new Set<() => Promise<void>>();
+  const widgets: FakeWidgets = {
+    snapshot: null,
+    publishCount: 0,
+    installedPlaceIds: [],
+    publish: async (snapshot) => {
+      widgets.snapshot = snapshot;
+      widgets.publishCount++;
+    },
+    clear: async () => {
+      widgets.snapshot = null;
+    },
+    getInstalledPlaceIds: async () => widgets.installedPlaceIds,
+    onRefreshRequest: (handler) => {
+      refreshHandlers.add(handler);
+      return () => refreshHandlers.delete(handler);
+    },
+    requestRefresh: async () => {
+      await Promise.all([...refreshHandlers].map((handler) => handler()));
+    },
+  };
+  return widgets;
 }
