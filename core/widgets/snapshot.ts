@@ -1,6 +1,6 @@
 import type { AlertTemplate } from '../alerts/notificationTemplate';
 import type { AlertType } from '../alerts/rule';
-import type { SymbolShape } from '../forecast/symbolShapes';
+import type { RainBar } from '../radar/rainBars';
 import type { Timestamp } from '../time/duration';
 import type { TextTemplate } from './textTemplate';
 import type { Timeline } from './timeline';
@@ -15,8 +15,6 @@ export interface WidgetSnapshot {
   labels: WidgetLabels;
   locale: TemplateLocale;
   rainBarScale: RainBarScale;
-  /** The shapes of every `WidgetConditions.symbol` in `places`, in drawing order. */
-  symbols: Record<string, WidgetSymbolShape[]>;
   /** In the app's order. A widget without a configured place shows the first. */
   places: WidgetPlace[];
   /** By rule id. */
@@ -54,20 +52,12 @@ export interface TemplateLocale {
   weekdays: string[];
 }
 
+/** Lets a live activity compute the bars of `getRainBars` from the steps of its push. */
 export interface RainBarScale {
-  /** A step's bar height is `sqrt(min(1, stepMm / fullHeightMm))`. */
-  fullHeightMm: number;
-  /** A lower bar is drizzle and drawn dimmed. A height of 0 is dry. */
-  minRainyHeight: number;
-}
-
-/** A path in a square of `SYMBOL_SIZE`, with y downwards. */
-export interface WidgetSymbolShape {
-  color: SymbolShape['color'];
-  /** Null for a filled path. A stroke has round caps and joins. */
-  strokeWidth: number | null;
-  /** Absolute SVG commands: M and L have `[x, y]`, C has `[x1, y1, x2, y2, x, y]`, Z has `[]`. */
-  segments: { command: string; values: number[] }[];
+  /** A bar's height is its step divided by the larger of this amount and the largest step. */
+  minFullScaleMm: number;
+  /** A positive step below this amount is drizzle. */
+  rainyStepMm: number;
 }
 
 export interface WidgetPlace {
@@ -92,7 +82,7 @@ export interface WidgetDataAge {
 export interface WidgetConditions {
   /** "18°" */
   temperature: string;
-  /** A key of `WidgetSnapshot.symbols`. */
+  /** A MET Norway symbol code. */
   symbol: string;
   /** "Partly cloudy" */
   condition: string;
@@ -118,8 +108,8 @@ export interface WidgetRain {
     /** "Rain in {minutes} min" */
     template: TextTemplate;
   } | null;
-  /** Heights from 0 to 1 of the 5-minute steps from the current one. Empty without radar. */
-  bars: number[];
+  /** The 5-minute steps from the current one. Empty without radar. */
+  bars: Omit<RainBar, 'time'>[];
   /** "Radar 14:10", or the text of the forecast's `WidgetDataAge` */
   ageText: string;
 }
