@@ -1,10 +1,54 @@
 import type { BaseRuntime } from '../baseRuntime';
+import {
+  disableMyLocation,
+  enableMyLocation,
+  refreshMyLocation,
+  requestBackgroundAccess,
+  type EnableOutcome,
+} from './locationActions';
+import { catchLocationError, createLocationStores, type LocationStores } from './locationContext';
+import { startLocationTracking } from './locationTracking';
+import { moveMyLocation } from './myLocationPlace';
 
-export type MyLocationController = object;
+export interface MyLocationController extends LocationStores {
+  /** Asks for the permission, then shows and selects My location. */
+  enable(): Promise<EnableOutcome>;
+  /** Hides My location and stops tracking. Its rules stay on the phone. */
+  disable(): void;
+  /** Resolves to whether the access is "always" afterwards. */
+  requestBackgroundAccess(): Promise<boolean>;
+}
 
 export function startMyLocation(
-  _runtime: BaseRuntime,
-  _runBackgroundWork: () => Promise<void>,
+  runtime: BaseRuntime,
+  runBackgroundWork: () => Promise<void>,
 ): MyLocationController {
-  return {};
+  const { lifecycle, location } = runtime.services;
+  const stores = createLocationStores(runtime);
+  const context = { ...runtime, ...stores };
+  const ready = Promise.all([
+    runtime.ready,
+    catchLocationError(runtime, 'loadRequest', stores.request.load()),
+  ]);
+
+  function scheduleRefresh(): void {
+    void ready.then(() => refreshMyLocation(context));
+  }
+
+  location.onMove(async (position) => {
+    await ready;
+    if (moveMyLocation(runtime, position)) await runBackgroundWork();
+  });
+  lifecycle.onChange((isForeground) => {
+    if (isForeground) scheduleRefresh();
+  });
+  startLocationTracking(context);
+  scheduleRefresh();
+
+  return {
+    ...stores,
+    enable: () => ready.then(() => enableMyLocation(context)),
+    disable: () => disableMyLocation(context),
+    requestBackgroundAccess: () => requestBackgroundAccess(context),
+  };
 }

@@ -5,6 +5,11 @@ import {
   type Place,
   type PlaceCandidate,
 } from '../../core/places/place';
+import {
+  normalizePlaceName,
+  truncatePlaceName,
+  validatePlaceName,
+} from '../../core/places/placeName';
 import { toIsoString } from '../../core/time/duration';
 import type { BaseRuntime } from '../baseRuntime';
 import { showToast } from '../toast';
@@ -38,12 +43,29 @@ export function savePlace(runtime: BaseRuntime, candidate: PlaceCandidate): Plac
   const place: Place = {
     ...rounded,
     id: services.createUuid(),
+    name: truncatePlaceName(candidate.name),
     isMyLocation: false,
     order: Math.max(-1, ...places.map(({ order }) => order)) + 1,
     createdAt: toIsoString(services.clock.now()),
   };
   userData.setState({ places: [...places, place], selectedPlaceId: place.id });
   return place;
+}
+
+export function updatePlace(
+  { userData }: BaseRuntime,
+  placeId: string,
+  changes: Partial<PlaceCandidate>,
+): void {
+  userData.setState(({ places }) => ({
+    places: places.map((place) => (place.id === placeId ? { ...place, ...changes } : place)),
+  }));
+}
+
+/** Ignores a `name` that `validatePlaceName` rejects. */
+export function renamePlace(runtime: BaseRuntime, placeId: string, name: string): void {
+  if (validatePlaceName(name) !== null) return;
+  updatePlace(runtime, placeId, { name: normalizePlaceName(name) });
 }
 
 /** Places that `placeIds` omits keep their `order`. */

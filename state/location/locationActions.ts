@@ -1,0 +1,119 @@
+import type { Coordinates } from '../../core/places/coordinates';
+import {
+  findPermissionProblem,
+  hasLocationAccess,
+  type LocationProblem,
+} from '../../core/places/myLocation';
+import type { LocationPermission, PositionRequest } from '../../core/services/location';
+import { SECOND_MS } from '../../core/time/duration';
+import { checkPlaceLimit, selectPlace } from '../userData/placeActions';
+import { catchLocationError, type LocationContext } from './locationContext';
+import {
+  hideMyLocation,
+  isMyLocationEnabled,
+  moveMyLocation,
+  showMyLocation,
+} from './myLocationPlace';
+
+const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** "aborted" needs no explanation: the user withdrew the request or was told the place limit. */
+export type EnableOutcome = 'enabled' | 'aborted' | LocationProblem;
+
+type PermissionMethod =
+  'getPermission' | 'requestForegroundPermission' | 'requestBackgroundPermission';
+
+async function updatePermission(
+  context: LocationContext,
+  method: PermissionMethod,
+): Promise<LocationPermission | null> {
+  const permission = await catchLocationError(context, method, context.services.location[method]());
+  if (permission) context.status.setState({ permission });
+  return permission;
+}
+
+/** Resolves to null without a fix within `POSITION_TIMEOUT_MS`. */
+function findPosition(
+  context: LocationContext,
+  positionRequest: PositionRequest,
+): Promise<Coordinates | null> {
+  const position = context.services.location.getCurrentPosition(positionRequest);
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    void catchLocationError(context, 'getCurrentPosition', position)
+      .then(resolve)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** Shows My location for the pending request, once the permission is there. */
+async function fulfillRequest(
+  context: LocationContext,
+  { isUserInitiated }: PositionRequest,
+): Promise<EnableOutcome> {
+  const { request } = context;
+  const position = await findPosition(context, { isUserInitiated });
+  if (!request.getState().isPending) return 'aborted';
+  // An automatic attempt without a fix is repeated on the next return to the app.
+  if (position || isUserInitiated) request.setState({ isPending: false });
+  if (!position) return 'noFix';
+  if (!checkPlaceLimit(context)) return 'aborted';
+
+  const placeId = showMyLocation(context, position);
+  if (isUserInitiated) selectPlace(context, placeId);
+  return 'enabled';
+}
+
+async function requestMyLocation(context: LocationContext): Promise<EnableOutcome> {
+  context.request.setState({ isPending: true });
+  const permission = await updatePermission(context, 'requestForegroundPermission');
+  if (!permission) return 'denied';
+  return findPermissionProblem(permission) ?? fulfillRequest(context, { isUserInitiated: true });
+}
+
+/** Runs one attempt at a time: on Android the permission prompt itself triggers a refresh. */
+async function runAttempt(
+  { status }: LocationContext,
+  attempt: () => Promise<EnableOutcome>,
+): Promise<EnableOutcome> {
+  if (status.getState().isLocating) return 'aborted';
+  status.setState({ isLocating: true });
+  const outcome = await attempt();
+  status.setState({ isLocating: false });
+  return outcome;
+}
+
+export async function enableMyLocation(context: LocationContext): Promise<EnableOutcome> {
+  if (isMyLocationEnabled(context)) return 'enabled';
+  if (!checkPlaceLimit(context)) return 'aborted';
+  return runAttempt(context, () => requestMyLocation(context));
+}
+
+export function disableMyLocation(context: LocationContext): void {
+  context.request.setState({ isPending: false });
+  hideMyLocation(context);
+}
+
+export async function requestBackgroundAccess(context: LocationContext): Promise<boolean> {
+  const permission = await updatePermission(context, 'requestBackgroundPermission');
+  return permission?.access === 'background';
+}
+
+/** Applies what has changed while the app was away: the permission and the position. */
+export async function refreshMyLocation(context: LocationContext): Promise<void> {
+  const { request, session } = context;
+  const permission = await updatePermission(context, 'getPermission');
+  if (!permission) return;
+  if (isMyLocationEnabled(context) && !hasLocationAccess(permission)) {
+    request.setState({ isPending: true });
+    hideMyLocation(context);
+  }
+  if (findPermissionProblem(permission) || !session.getState().isForeground) return;
+
+  if (isMyLocationEnabled(context)) {
+    const position = await findPosition(context, { isUserInitiated: false });
+    if (position) moveMyLocation(context, position);
+  } else if (request.getState().isPending) {
+    await runAttempt(context, () => fulfillRequest(context, { isUserInitiated: false }));
+  }
+}

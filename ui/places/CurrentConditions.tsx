@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PlaceSummary } from '../../core/places/placeSummary';
+import { SPACING } from '../../theme';
+import { Text } from '../components/Text';
+import { WeatherSymbol } from '../components/WeatherSymbol';
+
+/** `minWidth` fits two digits, so that the symbols of a list line up. */
+const SIZES = {
+  large: { symbolSize: 40, variant: 'title', minWidth: 48 },
+  small: { symbolSize: 32, variant: 'heading', minWidth: 40 },
+} as const;
+
+interface CurrentConditionsProps {
+  summary: PlaceSummary;
+  size: keyof typeof SIZES;
+}
+
+/** The symbol and temperature at the end of a place's row. */
+export function CurrentConditions({ summary, size }: CurrentConditionsProps): ReactNode {
+  const { current, isStale } = summary;
+  const { symbolSize, variant, minWidth } = SIZES[size];
+  return (
+    <View style={styles.conditions}>
+      {current && <WeatherSymbol symbolCode={current.symbolCode} size={symbolSize} />}
+      <Text
+        variant={variant}
+        color={current && !isStale ? 'textPrimary' : 'textSecondary'}
+        aria-label={current ? `${current.condition}, ${current.temperature}` : undefined}
+        style={[styles.temperature, { minWidth }]}
+      >
+        {current?.temperature ?? '–°'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  conditions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  temperature: { textAlign: 'right' },
+});
