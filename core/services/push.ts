@@ -13,7 +13,10 @@ export interface ReceivedPush {
 export type PushOutcome = 'sent' | 'invalidToken' | 'rejected';
 
 export interface PushGateway {
-  /** "ios:…" or "android:…". Null without permission or push credentials. Never prompts. */
+  /**
+   * "ios:…" or "android:…". Null without permission or push credentials. Never prompts.
+   * Rejects or stays pending while the platform's push service is unreachable.
+   */
   register(): Promise<string | null>;
   /** Rejects when the failure is temporary and the push should be retried. */
   send(token: string, payload: AlertPush): Promise<PushOutcome>;
