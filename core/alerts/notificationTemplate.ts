@@ -17,7 +17,7 @@ const UNIT_SETTINGS: Record<AlertType, keyof Units> = {
  * The field `value` is the number, without a unit, for a push's `rain.totalMm` if it has one, else
  * for its `value`. The fields `time` and `weekday` are those of its `triggeredFor`.
  */
-interface AlertTexts {
+export interface AlertTexts {
   /** Notification: "Frost at Allotment" */
   title: TextTemplate;
   /** Notification: "Down to −3 °C, from Monday 05:00" */

@@ -7,6 +7,8 @@ import type { Timeline } from './timeline';
 
 /** Increment on an incompatible change. A reader treats any other version as no snapshot. */
 export const WIDGET_SNAPSHOT_VERSION = 1;
+/** Chart coordinates are rounded to keep the JSON small. */
+export const GEOMETRY_DECIMALS = 2;
 
 /** Everything that the widgets, the iOS extensions and the watch show. Swift mirrors these types. */
 export interface WidgetSnapshot {
@@ -107,6 +109,8 @@ export interface WidgetRain {
     startsAt: Timestamp;
     /** "Rain in {minutes} min" */
     template: TextTemplate;
+    /** For widgets that cannot count down: "In 20 min, as of 14:15" */
+    datedText: string;
   } | null;
   /** The 5-minute steps from the current one. Empty without radar. */
   bars: Omit<RainBar, 'time'>[];

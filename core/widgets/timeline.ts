@@ -1,4 +1,5 @@
-import { floorToInterval, type Timestamp } from '../time/duration';
+import type { TimeInterval } from '../forecast/sun';
+import { floorToInterval, SECOND_MS, type Timestamp } from '../time/duration';
 
 /** `value` applies from `time` until the time of the next entry. Null means no data. */
 interface TimelineEntry<Value> {
@@ -9,27 +10,26 @@ interface TimelineEntry<Value> {
 /** Ascending by time and never empty. */
 export type Timeline<Value> = TimelineEntry<Value>[];
 
-/** From `start` (inclusive) to `end` (exclusive). */
-export interface TimeSpan {
-  start: Timestamp;
-  end: Timestamp;
-}
-
-/** The multiples of `intervalMs` after the start of `span` and before its end. */
-export function getIntervalBoundaries({ start, end }: TimeSpan, intervalMs: number): Timestamp[] {
+/** The multiples of `stepMs` after `start` and before `end`. */
+export function getStepTimes({ start, end }: TimeInterval, stepMs: number): Timestamp[] {
   const times: Timestamp[] = [];
-  for (let time = floorToInterval(start, intervalMs) + intervalMs; time < end; time += intervalMs) {
+  for (let time = floorToInterval(start, stepMs) + stepMs; time < end; time += stepMs) {
     times.push(time);
   }
   return times;
 }
 
+/** Data is still valid at exactly `maxAgeMs`, so its expiry shows a second later. */
+export function getExpiryTime(createdAt: Timestamp, maxAgeMs: number): Timestamp {
+  return createdAt + maxAgeMs + SECOND_MS;
+}
+
 /**
- * Evaluates `getValue` at the start of `span` and at the `changeTimes` within it, omits repeated
- * values, and ends with null.
+ * Evaluates `getValue` at `start` and at the `changeTimes` before `end`, omits repeated values, and
+ * is null from `end` on.
  */
 export function buildTimeline<Value>(
-  { start, end }: TimeSpan,
+  { start, end }: TimeInterval,
   changeTimes: readonly Timestamp[],
   getValue: (time: Timestamp) => Value | null,
 ): Timeline<Value> {

@@ -1,4 +1,4 @@
-import type { WidgetPublisher } from '../../core/services/widgets';
+import type { RefreshSource, WidgetPublisher } from '../../core/services/widgets';
 import type { WidgetSnapshot } from '../../core/widgets/snapshot';
 
 export interface FakeWidgets extends WidgetPublisher {
@@ -6,11 +6,11 @@ export interface FakeWidgets extends WidgetPublisher {
   snapshot: WidgetSnapshot | null;
   publishCount: number;
   installedPlaceIds: (string | null)[];
-  requestRefresh(): Promise<void>;
+  requestRefresh(source: RefreshSource): Promise<void>;
 }
 
 export function createFakeWidgets(): FakeWidgets {
-  const refreshHandlers = new Set<() => Promise<void>>();
+  const refreshHandlers = new Set<(source: RefreshSource) => Promise<void>>();
   const widgets: FakeWidgets = {
     snapshot: null,
     publishCount: 0,
@@ -27,8 +27,8 @@ export function createFakeWidgets(): FakeWidgets {
       refreshHandlers.add(handler);
       return () => refreshHandlers.delete(handler);
     },
-    requestRefresh: async () => {
-      await Promise.all([...refreshHandlers].map((handler) => handler()));
+    requestRefresh: async (source) => {
+      await Promise.all([...refreshHandlers].map((handler) => handler(source)));
     },
   };
   return widgets;
