@@ -71,6 +71,8 @@ const PARTICLE_X_POSITIONS: Record<Intensity, number[]> = {
   heavy: [6.7, 12.9, 19.1, 25.3],
 };
 const PARTICLE_Y = 27;
+/** Snowflakes alternate above and below `PARTICLE_Y`, so that they stay apart at small sizes. */
+const SNOWFLAKE_OFFSET = 1.6;
 
 function transformShapes(shapes: SymbolShape[], x: number, y: number, scale = 1): SymbolShape[] {
   return shapes.map((shape) => ({ ...shape, transform: `translate(${x} ${y}) scale(${scale})` }));
@@ -78,8 +80,11 @@ function transformShapes(shapes: SymbolShape[], x: number, y: number, scale = 1)
 
 function getParticleShapes(type: PrecipitationType, intensity: Intensity): SymbolShape[] {
   return PARTICLE_X_POSITIONS[intensity].flatMap((x, index) => {
-    const isSnowflake = type === 'snow' || (type === 'sleet' && index % 2 === 1);
-    return transformShapes([isSnowflake ? SNOWFLAKE : RAINDROP], x, PARTICLE_Y);
+    const isOdd = index % 2 === 1;
+    const isSnowflake = type === 'snow' || (type === 'sleet' && isOdd);
+    if (!isSnowflake) return transformShapes([RAINDROP], x, PARTICLE_Y);
+    const offset = isOdd ? SNOWFLAKE_OFFSET : -SNOWFLAKE_OFFSET;
+    return transformShapes([SNOWFLAKE], x, PARTICLE_Y + offset);
   });
 }
 
@@ -89,7 +94,7 @@ function getDryShapes({ sky, daylight }: WeatherCondition): SymbolShape[] {
     case 'clear':
       return body;
     case 'fair':
-      return [...transformShapes(body, 0, 0, 0.88), ...transformShapes([CLOUD], 12, 12.5, 0.62)];
+      return [...transformShapes(body, 0, 0, 0.88), ...transformShapes([CLOUD], 10.2, 12.2, 0.66)];
     case 'partlyCloudy':
       return [
         ...transformShapes(body, -0.5, 0.5, 0.7),

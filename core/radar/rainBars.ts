@@ -10,7 +10,7 @@ import {
 
 const BAR_COUNT = RADAR_FUTURE_MS / RADAR_STEP_MS + 1;
 /** The amount of a full bar unless a step has more, so that light rain looks light. */
-const MIN_FULL_SCALE_MM = 0.4;
+export const MIN_FULL_SCALE_MM = 0.4;
 
 export interface RainBar {
   time: Timestamp;

@@ -1,0 +1,40 @@
+import { getHourEnd, type ForecastHour } from '../forecast/forecast';
+import { formatPeriod } from '../forecast/hourReading';
+import { clamp } from '../math';
+import { getVisibleSpan, type ChartContext, type HorizontalSpan } from './chartContext';
+import { estimateTextWidth } from './labels';
+import type { MeteogramGeometry } from './meteogram';
+
+const BADGE_PADDING = 7;
+
+export interface CrosshairGeometry {
+  /** The hour's period. The line is at its start, where the instant values apply. */
+  period: HorizontalSpan;
+  temperatureY: number;
+  windY: number;
+  /** Names the period at the top of the line. */
+  badge: HorizontalSpan & { text: string };
+}
+
+/** The visible period whose start is nearest to `x`. */
+export function findNearestHour({ visibleHours, toX }: ChartContext, x: number): ForecastHour {
+  const getDistance = (hour: ForecastHour): number => Math.abs(Math.max(0, toX(hour.time)) - x);
+  return visibleHours.reduce((nearest, hour) =>
+    getDistance(hour) < getDistance(nearest) ? hour : nearest,
+  );
+}
+
+export function createCrosshair(
+  { context, temperature, wind }: MeteogramGeometry,
+  hour: ForecastHour,
+): CrosshairGeometry {
+  const period = getVisibleSpan(context, { start: hour.time, end: getHourEnd(hour) });
+  const text = formatPeriod(hour, context.place.timeZone, context.formatter);
+  const width = estimateTextWidth(text, context.axisFontSize) + 2 * BADGE_PADDING;
+  return {
+    period,
+    temperatureY: temperature.getCurveY(period.x),
+    windY: wind.getCurveY(period.x),
+    badge: { text, width, x: clamp(period.x - width / 2, 0, context.width - width) },
+  };
+}
