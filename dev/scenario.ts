@@ -37,6 +37,8 @@ export interface Scenario {
   searchFault: ServiceFault;
 }
 
+export type FaultKey = Extract<keyof Scenario, `${string}Fault`>;
+
 export const MUNICH_COORDINATES: Coordinates = { lat: 48.137, lon: 11.575 };
 
 export function createScenario(startedAt: Timestamp, overrides: Partial<Scenario> = {}): Scenario {

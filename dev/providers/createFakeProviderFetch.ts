@@ -1,5 +1,5 @@
 import type { Clock, Fetch } from '../../core/services/system';
-import type { Scenario } from '../scenario';
+import type { FaultKey, Scenario } from '../scenario';
 import { handleRadarRequest } from './brightSkyRadar';
 import { handleWeatherRequest } from './brightSkyWeather';
 import type { EndpointRequest } from './endpoint';
@@ -17,7 +17,7 @@ export interface FakeProviderOptions {
 }
 
 interface Route {
-  faultKey: Extract<keyof Scenario, `${string}Fault`>;
+  faultKey: FaultKey;
   handleRequest(request: EndpointRequest): Response;
 }
 
