@@ -32,7 +32,7 @@ const lightColors = {
   warningText: '#84490A',
   symbolSun: '#FBB917',
   symbolTwilight: '#F08A3C',
-  symbolMoon: '#7388AE',
+  symbolMoon: '#4F63A0',
   symbolStormCloud: '#7F91A8',
   symbolRain: '#21A5DE',
   symbolSnow: '#6F9FD8',
