@@ -9,10 +9,6 @@ export interface Bounds {
   north: number;
 }
 
-export function getBoundsCenter({ west, south, east, north }: Bounds): Coordinates {
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
-}
-
 export function containsPoint(bounds: Bounds, { lat, lon }: Coordinates): boolean {
   return lon >= bounds.west && lon <= bounds.east && lat >= bounds.south && lat <= bounds.north;
 }
@@ -21,6 +17,15 @@ export function containsBounds(outer: Bounds, inner: Bounds): boolean {
   return (
     containsPoint(outer, { lat: inner.north, lon: inner.west }) &&
     containsPoint(outer, { lat: inner.south, lon: inner.east })
+  );
+}
+
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west < second.east &&
+    second.west < first.east &&
+    first.south < second.north &&
+    second.south < first.north
   );
 }
 

@@ -5,7 +5,7 @@ export const GLYPH_RANGE_SIZE = 256;
 /** First code points of the bundled ranges: Latin with its extensions, and punctuation. */
 export const GLYPH_RANGE_STARTS = [0, 256, 512, 768, 7680, 8192];
 
-function hasGlyphRange(character: string): boolean {
+export function hasGlyphRange(character: string): boolean {
   const codeUnit = character.charCodeAt(0);
   return GLYPH_RANGE_STARTS.includes(codeUnit - (codeUnit % GLYPH_RANGE_SIZE));
 }
