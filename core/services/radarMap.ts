@@ -48,5 +48,8 @@ export interface RadarMapProps {
 export interface FrameStore {
   /** Returns the URL of the stored image. */
   writeImage(id: string, png: Uint8Array<ArrayBuffer>): string;
+  /** Does nothing for an image that no longer exists. */
   deleteImage(url: string): void;
+  /** Includes the images of earlier processes. */
+  deleteAllImages(): void;
 }

@@ -17,5 +17,6 @@ export function createMemoryFrameStore(): MemoryFrameStore {
     deleteImage(url) {
       images.delete(url);
     },
+    deleteAllImages: () => images.clear(),
   };
 }
