@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { RainProfile } from '../../core/alerts/firingPush';
 import type { FiringRule, FiringState, FiringTransition } from '../../core/alerts/firingState';
 import { SECOND_MS, toIsoString, type Timestamp } from '../../core/time/duration';
@@ -54,19 +54,32 @@ export function selectForecastRules(
     .where(equalsAny(rules.locationKey, locationKeys));
 }
 
-/** One page in key order. */
+export async function hasRainRules(database: QueryRunner): Promise<boolean> {
+  const rainRules = await database
+    .select({ key: rules.key })
+    .from(rules)
+    .where(isNotNull(rules.radarCellIndex))
+    .limit(1);
+  return rainRules.length > 0;
+}
+
+/**
+ * One page, in key order, of the rain rules whose state can change: those with an event, and
+ * those whose cell has its bit set in `rainMask`.
+ */
 export function selectRainRules(
   database: QueryRunner,
-  afterKey: number,
-  limit: number,
+  { rainMask, afterKey, limit }: { rainMask: Buffer; afterKey: number; limit: number },
 ): Promise<(WatchedRule & { cellIndex: number })[]> {
   // The planner does not infer the bound on the events' side, and would scan them from the start.
   const isEventInPage = and(isUnresolvedEventOfRule, gt(alertEvents.ruleKey, afterKey));
+  const isCellRainy = sql`get_bit(${rainMask}::bytea, ${rules.radarCellIndex}) > 0`;
+  const canChange = or(isNotNull(alertEvents.id), isCellRainy);
   return database
     .select({ ...watchedRuleColumns, cellIndex: sql<number>`${rules.radarCellIndex}` })
     .from(rules)
     .leftJoin(alertEvents, isEventInPage)
-    .where(and(isNotNull(rules.radarCellIndex), gt(rules.key, afterKey)))
+    .where(and(isNotNull(rules.radarCellIndex), gt(rules.key, afterKey), canChange))
     .orderBy(rules.key)
     .limit(limit);
 }
@@ -74,12 +87,12 @@ export function selectRainRules(
 /** `changes` as a table named "change", so that one statement writes all of them. */
 function toChangeTable(changes: readonly FiringChange[]): SQL {
   const records = changes.map(({ rule, state, rainProfile }) => ({
-    ...state,
-    rainProfile,
     eventId: rule.event?.id,
     ruleKey: rule.key,
     type: rule.type,
     threshold: rule.threshold,
+    rainProfile,
+    ...state,
   }));
   return sql`json_to_recordset(${JSON.stringify(records)}) as change(
     "triggeredFor" float8, "endsAt" float8, value float8, "isEstimated" boolean,

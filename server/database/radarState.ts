@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { getCurrentStepTime, RADAR_STEP_MS } from '../../core/radar/nowcast';
 import type { RadarRun } from '../../core/radar/radarRun';
 import type { Timestamp } from '../../core/time/duration';
@@ -11,13 +10,17 @@ export interface RainEvaluationProgress {
   evaluationDueAt: Timestamp;
 }
 
-export async function readRainEvaluationProgress(
+/** Creates the table's row on first use. */
+export async function loadRainEvaluationProgress(
   database: Database,
 ): Promise<RainEvaluationProgress> {
   const [progress] = await database
     .select({ runTime: radarState.runTime, evaluationDueAt: radarState.evaluationDueAt })
     .from(radarState);
-  return progress ?? { runTime: null, evaluationDueAt: DUE_IMMEDIATELY };
+  if (progress) return progress;
+  const initialProgress = { runTime: null, evaluationDueAt: DUE_IMMEDIATELY };
+  await database.insert(radarState).values(initialProgress);
+  return initialProgress;
 }
 
 export async function readStoredRadarRun(database: Database): Promise<RadarRun | null> {
@@ -25,23 +28,16 @@ export async function readStoredRadarRun(database: Database): Promise<RadarRun |
   return row?.run ?? null;
 }
 
-/** Stores `newRun`, so that any instance can evaluate the next step without fetching it again. */
-export async function saveRainEvaluation(
-  database: Database,
-  evaluatedAt: Timestamp,
-  newRun: RadarRun | undefined,
-): Promise<void> {
-  const progress = {
-    evaluatedAt,
-    evaluationDueAt: getCurrentStepTime(evaluatedAt) + RADAR_STEP_MS,
-  };
+/** Lets any instance evaluate `run`, now and at the next step, without fetching it again. */
+export async function saveRadarRun(database: Database, run: RadarRun): Promise<void> {
   await database
-    .insert(radarState)
-    .values({ ...progress, run: newRun, runTime: newRun?.runTime })
-    .onConflictDoUpdate({
-      target: radarState.isSingleton,
-      set: { ...progress, ...(newRun && { run: sql`excluded.run`, runTime: newRun.runTime }) },
-    });
+    .update(radarState)
+    .set({ run, runTime: run.runTime, evaluationDueAt: DUE_IMMEDIATELY });
+}
+
+export async function recordRainEvaluation(database: Database, now: Timestamp): Promise<void> {
+  const nextStepTime = getCurrentStepTime(now) + RADAR_STEP_MS;
+  await database.update(radarState).set({ evaluatedAt: now, evaluationDueAt: nextStepTime });
 }
 
 export async function expediteRainEvaluation(database: Database): Promise<void> {

@@ -153,7 +153,7 @@ export const radarState = pgTable('radar_state', {
   isSingleton: boolean().primaryKey().default(true),
   run: json().$type<RadarRun>(),
   runTime: timestamp(),
-  evaluatedAt: timestamp().notNull(),
+  evaluatedAt: timestamp(),
   evaluationDueAt: timestamp().notNull(),
 });
 

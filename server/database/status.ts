@@ -20,8 +20,9 @@ export async function readDatabaseStatus(
   const isQueued = and(isNotNull(pushDueAt), or(lte(pushDueAt, now), gt(attemptCount, 0)));
   const isRefreshDue = lte(forecastLocations.forecastDueAt, now);
   const [radar] = await database.select({ evaluatedAt: radarState.evaluatedAt }).from(radarState);
+  const evaluatedAt = radar?.evaluatedAt;
   return {
-    lastEvaluationAgeSeconds: radar ? Math.round((now - radar.evaluatedAt) / SECOND_MS) : null,
+    lastEvaluationAgeSeconds: evaluatedAt ? Math.round((now - evaluatedAt) / SECOND_MS) : null,
     queueDepth: await database.$count(alertEvents, isQueued),
     forecastBacklog: await database.$count(forecastLocations, isRefreshDue),
   };

@@ -1,29 +1,33 @@
+import { Readable } from 'node:stream';
 import { FULL_GRID } from '../../core/radar/grid';
 import { getCurrentStepTime, isRadarRunStale, RADAR_FUTURE_MS } from '../../core/radar/nowcast';
 import type { RadarRun } from '../../core/radar/radarRun';
 import type { Timestamp } from '../../core/time/duration';
 import type { ServerContext } from '../context';
 import { runExclusively, runTransaction, type Database } from '../database/connection';
-import { saveFiringChanges, selectRainRules } from '../database/firingStates';
 import {
-  readRainEvaluationProgress,
+  hasRainRules,
+  saveFiringChanges,
+  selectRainRules,
+  type FiringChange,
+} from '../database/firingStates';
+import {
+  loadRainEvaluationProgress,
   readStoredRadarRun,
-  saveRainEvaluation,
+  recordRainEvaluation,
+  saveRadarRun,
 } from '../database/radarState';
 import { waitForRequestSlot } from '../database/requestBudgets';
 import { findFiringChange } from './firingChange';
 import { reportProviderFailure } from './providerFailure';
-import { decodeUpcomingFrames, getCellSamples, type GridFrame } from './radarGrid';
+import { createRainMask, decodeUpcomingFrames, getCellSamples, type GridFrame } from './radarGrid';
 
-const RULES_PER_PAGE = 5000;
+const RULES_PER_PAGE = 2500;
+const MAX_CONCURRENT_WRITES = 3;
 
 interface DecodedRun {
   run: RadarRun;
   frames: GridFrame[];
-}
-
-async function hasRainRules(database: Database): Promise<boolean> {
-  return (await selectRainRules(database, 0, 1)).length > 0;
 }
 
 /** Null when Bright Sky fails or has no recent run other than the stored one. */
@@ -54,32 +58,49 @@ async function loadStoredFrames(database: Database, now: Timestamp): Promise<Gri
   return run && !isRadarRunStale(run.runTime, now) ? decodeUpcomingFrames(run, now) : [];
 }
 
-async function evaluatePages(
+async function* findChangesByPage(
+  database: Database,
+  frames: readonly GridFrame[],
+  now: Timestamp,
+): AsyncGenerator<FiringChange[]> {
+  const rainMask = createRainMask(frames, now);
+  let afterKey: number | undefined = 0;
+  while (afterKey !== undefined) {
+    const rules = await selectRainRules(database, { rainMask, afterKey, limit: RULES_PER_PAGE });
+    yield rules.flatMap(
+      (rule) => findFiringChange(rule, getCellSamples(frames, rule.cellIndex), now) ?? [],
+    );
+    afterKey = rules.at(-1)?.key;
+  }
+}
+
+/** PostgreSQL writes the changes of earlier pages while this process evaluates the next one. */
+async function evaluateFrames(
   database: Database,
   frames: readonly GridFrame[],
   now: Timestamp,
 ): Promise<void> {
-  let afterKey: number | undefined = 0;
-  while (afterKey !== undefined) {
-    const rules = await selectRainRules(database, afterKey, RULES_PER_PAGE);
-    const changes = rules.flatMap(
-      (rule) => findFiringChange(rule, getCellSamples(frames, rule.cellIndex), now) ?? [],
-    );
-    await runTransaction(database, (transaction) => saveFiringChanges(transaction, changes, now));
-    afterKey = rules.at(-1)?.key;
-  }
+  await Readable.from(findChangesByPage(database, frames, now)).forEach(
+    (changes: FiringChange[]) =>
+      runTransaction(database, (transaction) => saveFiringChanges(transaction, changes, now)),
+    { concurrency: MAX_CONCURRENT_WRITES },
+  );
 }
 
 /** Polls for a radar run, and evaluates every rain rule when the run or the 5-minute step is new. */
 export function evaluateRainRules(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   return runExclusively(database, 'rainEvaluation', async () => {
-    const { runTime, evaluationDueAt } = await readRainEvaluationProgress(database);
+    const { runTime, evaluationDueAt } = await loadRainEvaluationProgress(database);
     const newRun = (await hasRainRules(database)) ? await fetchNewRun(context, runTime) : null;
     const now = clock.now();
     if (!newRun && now < evaluationDueAt) return;
 
-    await evaluatePages(database, newRun?.frames ?? (await loadStoredFrames(database, now)), now);
-    await saveRainEvaluation(database, now, newRun?.run);
+    const frames = newRun?.frames ?? (await loadStoredFrames(database, now));
+    await Promise.all([
+      evaluateFrames(database, frames, now),
+      newRun && saveRadarRun(database, newRun.run),
+    ]);
+    await recordRainEvaluation(database, now);
   });
 }

@@ -1,8 +1,10 @@
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
+import { getLastWindowTime } from '../../core/alerts/evaluateRule';
+import { LEAD_MINUTES_LIMITS, THRESHOLD_LIMITS, type RuleCondition } from '../../core/alerts/rule';
 import { createRadarSample, type RuleSample } from '../../core/alerts/samples';
 import { getFrameByteLength, toFrameCells } from '../../core/radar/frameCells';
-import { FULL_GRID } from '../../core/radar/grid';
+import { FULL_GRID, GRID_HEIGHT, GRID_WIDTH } from '../../core/radar/grid';
 import {
   getCurrentStepTime,
   RADAR_FUTURE_MS,
@@ -14,6 +16,11 @@ import type { Timestamp } from '../../core/time/duration';
 
 const FRAME_BYTE_LENGTH = getFrameByteLength(FULL_GRID);
 const MAX_FRAME_COUNT = RADAR_FUTURE_MS / RADAR_STEP_MS + 1;
+const MOST_SENSITIVE_RULE: RuleCondition = {
+  type: 'rainSoon',
+  threshold: THRESHOLD_LIMITS.rainSoon.min,
+  leadMinutes: LEAD_MINUTES_LIMITS.max,
+};
 
 const inflateAsync = promisify(inflate);
 
@@ -41,4 +48,19 @@ export function getCellSamples(frames: readonly GridFrame[], cellIndex: number):
   return frames.map(({ time, cells }) =>
     createRadarSample({ time, precipMm: (cells[cellIndex] ?? 0) / RADAR_UNITS_PER_MM }),
   );
+}
+
+/** One bit per cell, lowest bit first. It is set where the most sensitive rule would match. */
+export function createRainMask(frames: readonly GridFrame[], now: Timestamp): Buffer {
+  const mask = Buffer.alloc(Math.ceil((GRID_WIDTH * GRID_HEIGHT) / 8));
+  const minValue = Math.floor(MOST_SENSITIVE_RULE.threshold * RADAR_UNITS_PER_MM);
+  const lastTime = getLastWindowTime(MOST_SENSITIVE_RULE, now);
+  for (const { cells } of frames.filter((frame) => frame.time <= lastTime)) {
+    for (let index = 0; index < cells.length; index++) {
+      if ((cells[index] ?? 0) < minValue) continue;
+      const byteIndex = Math.floor(index / 8);
+      mask[byteIndex] = (mask[byteIndex] ?? 0) | (1 << (index % 8));
+    }
+  }
+  return mask;
 }

@@ -51,7 +51,7 @@ CREATE TABLE "radar_state" (
 	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"run" json,
 	"run_time" timestamp with time zone,
-	"evaluated_at" timestamp with time zone NOT NULL,
+	"evaluated_at" timestamp with time zone,
 	"evaluation_due_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -87,4 +87,6 @@ CREATE INDEX "devices_last_contact_at_index" ON "devices" USING btree ("last_con
 CREATE INDEX "forecast_locations_forecast_due_at_index" ON "forecast_locations" USING btree ("forecast_due_at");--> statement-breakpoint
 CREATE INDEX "forecast_locations_gusts_due_at_index" ON "forecast_locations" USING btree ("gusts_due_at");--> statement-breakpoint
 CREATE INDEX "forecast_locations_evaluation_due_at_index" ON "forecast_locations" USING btree ("evaluation_due_at");--> statement-breakpoint
-CREATE INDEX "rules_location_key_index" ON "rules" USING btree ("location_key");
+CREATE INDEX "rules_location_key_index" ON "rules" USING btree ("location_key");--> statement-breakpoint
+-- The frames of a run are compressed already.
+ALTER TABLE "radar_state" ALTER COLUMN "run" SET STORAGE EXTERNAL;
