@@ -2,10 +2,11 @@ import type { LocationPermission, TrackingMode } from '../services/location';
 import { getDistanceKm, type Coordinates } from './coordinates';
 
 /** My location ignores a move of this distance or less. */
-export const MOVE_THRESHOLD_KM = 1;
+const MOVE_THRESHOLD_KM = 1;
 
 export type PermissionProblem = 'denied' | 'servicesOff';
 export type LocationProblem = PermissionProblem | 'noFix';
+export type PermissionState = LocationPermission['access'] | 'servicesOff' | 'approximate';
 
 export interface TrackingConditions {
   isEnabled: boolean;
@@ -25,6 +26,14 @@ export function hasLocationAccess({ access }: LocationPermission): boolean {
 export function findPermissionProblem(permission: LocationPermission): PermissionProblem | null {
   if (!permission.areServicesEnabled) return 'servicesOff';
   return hasLocationAccess(permission) ? null : 'denied';
+}
+
+/** The one fact about `permission` that matters most to the user. */
+export function getPermissionState(permission: LocationPermission): PermissionState {
+  if (!permission.areServicesEnabled) return 'servicesOff';
+  return permission.isApproximate && hasLocationAccess(permission)
+    ? 'approximate'
+    : permission.access;
 }
 
 export function getTrackingMode({

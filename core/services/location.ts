@@ -22,6 +22,8 @@ export interface LocationService {
   getPermission(): Promise<LocationPermission>;
   requestForegroundPermission(): Promise<LocationPermission>;
   requestBackgroundPermission(): Promise<LocationPermission>;
+  /** Opens the system settings as close to the system-wide location switch as the platform allows. */
+  openServicesSettings(): Promise<void>;
   /** Without a signal it rejects or stays pending; the caller sets the timeout. */
   getCurrentPosition(request: PositionRequest): Promise<Coordinates>;
   /** Calls must not overlap. The "background" mode outlasts the process. */

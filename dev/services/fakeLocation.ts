@@ -46,6 +46,7 @@ export function createFakeLocation(environment: EnvironmentStore): FakeLocation 
       answerPrompt({ shownFor: 'undetermined', accepted: 'foreground', declined: 'denied' }),
     requestBackgroundPermission: () =>
       answerPrompt({ shownFor: 'foreground', accepted: 'background', declined: 'foreground' }),
+    openServicesSettings: async () => {},
     getCurrentPosition: async () => {
       const { locationPermission, position } = environment.getState();
       const problem = findPermissionProblem(locationPermission);

@@ -99,6 +99,11 @@ export async function requestBackgroundAccess(context: LocationContext): Promise
   return permission?.access === 'background';
 }
 
+export function openLocationSettings({ services, status }: LocationContext): Promise<void> {
+  const areServicesOff = status.getState().permission?.areServicesEnabled === false;
+  return areServicesOff ? services.location.openServicesSettings() : services.system.openSettings();
+}
+
 /** Applies what has changed while the app was away: the permission and the position. */
 export async function refreshMyLocation(context: LocationContext): Promise<void> {
   const { request, session } = context;

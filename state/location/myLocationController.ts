@@ -2,6 +2,7 @@ import type { BaseRuntime } from '../baseRuntime';
 import {
   disableMyLocation,
   enableMyLocation,
+  openLocationSettings,
   refreshMyLocation,
   requestBackgroundAccess,
   type EnableOutcome,
@@ -17,6 +18,8 @@ export interface MyLocationController extends LocationStores {
   disable(): void;
   /** Resolves to whether the access is "always" afterwards. */
   requestBackgroundAccess(): Promise<boolean>;
+  /** Opens the page of the system settings that decides about location access now. */
+  openSettings(): void;
 }
 
 export function startMyLocation(
@@ -50,5 +53,6 @@ export function startMyLocation(
     enable: () => ready.then(() => enableMyLocation(context)),
     disable: () => disableMyLocation(context),
     requestBackgroundAccess: () => requestBackgroundAccess(context),
+    openSettings: () => void openLocationSettings(context),
   };
 }

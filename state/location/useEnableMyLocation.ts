@@ -1,6 +1,5 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import type { LocationProblem } from '../../core/places/myLocation';
-import { useSettings } from '../hooks';
 import { useRuntime } from '../RuntimeProvider';
 import { useLocationStatus } from './useLocationStatus';
 
@@ -12,24 +11,25 @@ export interface EnableMyLocationFlow {
   dismissProblem: () => void;
 }
 
-export function useEnableMyLocation(): EnableMyLocationFlow {
+/** `onEnabled` is not called if the component unmounts during the attempt. */
+export function useEnableMyLocation(onEnabled?: () => void): EnableMyLocationFlow {
   const { myLocation } = useRuntime();
   const { isLocating } = useLocationStatus();
-  const { myLocationEnabled } = useSettings();
-  const [problem, setProblem] = useState<LocationProblem | null>(null);
-  // The user can solve the problem in the system settings while it is displayed.
-  if (myLocationEnabled && problem) setProblem(null);
+  const {
+    data: outcome,
+    mutate,
+    reset,
+  } = useMutation({ mutationFn: myLocation.enable, networkMode: 'always' });
+  const hasFailed = outcome !== undefined && outcome !== 'enabled' && outcome !== 'aborted';
 
-  async function runAttempt(): Promise<void> {
-    setProblem(null);
-    const outcome = await myLocation.enable();
-    if (outcome !== 'enabled' && outcome !== 'aborted') setProblem(outcome);
+  function startAttempt(): void {
+    if (isLocating) return;
+    mutate(undefined, {
+      onSuccess: (result) => {
+        if (result === 'enabled') onEnabled?.();
+      },
+    });
   }
 
-  return {
-    isLocating,
-    problem,
-    startAttempt: () => void runAttempt(),
-    dismissProblem: () => setProblem(null),
-  };
+  return { isLocating, problem: hasFailed ? outcome : null, startAttempt, dismissProblem: reset };
 }

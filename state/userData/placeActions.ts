@@ -13,15 +13,19 @@ import {
 import { toIsoString } from '../../core/time/duration';
 import type { BaseRuntime } from '../baseRuntime';
 import { showToast } from '../toast';
-import { selectVisiblePlaces } from './userData';
+import { selectVisiblePlaces, type UserData } from './userData';
 
 export function selectPlace({ userData }: BaseRuntime, placeId: string): void {
   userData.setState({ selectedPlaceId: placeId });
 }
 
+export function selectIsPlaceLimitReached(userData: UserData): boolean {
+  return selectVisiblePlaces(userData).length >= MAX_PLACE_COUNT;
+}
+
 /** Whether one more place fits. If not, tells the user the limit. */
 export function checkPlaceLimit(runtime: BaseRuntime): boolean {
-  if (selectVisiblePlaces(runtime.userData.getState()).length < MAX_PLACE_COUNT) return true;
+  if (!selectIsPlaceLimitReached(runtime.userData.getState())) return true;
   const { t } = runtime.session.getState().formatter;
   showToast(runtime, { message: t('common.placeLimit', { limit: MAX_PLACE_COUNT }) });
   return false;

@@ -7,12 +7,15 @@ import { Centered } from '../components/Centered';
 import { MessageCard } from '../components/MessageCard';
 import { MeteogramIllustration } from '../components/MeteogramIllustration';
 import { TabScreen } from '../components/TabScreen';
+import { LocationHint } from '../location/LocationHint';
+import { MyLocationButton } from '../location/MyLocationButton';
 
 /** What a tab shows until the first place is saved. */
 export function NoPlacesScreen({ title }: { title: string }): ReactNode {
   const { t } = useFormatter();
   return (
     <TabScreen title={title}>
+      <LocationHint />
       <Centered>
         <MessageCard
           graphic={<MeteogramIllustration />}
@@ -24,6 +27,7 @@ export function NoPlacesScreen({ title }: { title: string }): ReactNode {
             label={t('common.addPlace')}
             onPress={() => router.push('/search')}
           />
+          <MyLocationButton variant="secondary" />
         </MessageCard>
       </Centered>
     </TabScreen>

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatPlaceName, type Place } from '../../core/places/place';
@@ -11,6 +10,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, usePalette } from '../../theme';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { LocationArrowIcon } from '../location/LocationArrowIcon';
 
 /** Leaves part of the previous pill visible, as a hint that the row scrolls. */
 const SCROLL_MARGIN = 56;
@@ -52,7 +52,7 @@ export function PlaceSwitcher(): ReactNode {
         }}
       >
         {place.isMyLocation ? (
-          <NavigationArrowIcon size={17} weight="fill" mirrored color={palette[contentColor]} />
+          <LocationArrowIcon size={17} color={palette[contentColor]} />
         ) : (
           <Text
             weight="semibold"

@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const locationMessages = defineMessages({
   en: {
+    description: 'Follows you as you move',
     locating: 'Finding your location…',
     notNow: 'Not now',
     tryAgain: 'Try again',
@@ -32,7 +33,7 @@ export const locationMessages = defineMessages({
       explanation: {
         title: 'Take this alert with you',
         message:
-          'To warn you where you are while the app is closed, Nieselo needs location access at all times. It sends your rounded position to the alert server after you move more than 1 km, and keeps no history.',
+          'To warn you where you are while the app is closed, Nieselo needs location access at all times. It sends your rounded position to the alert server after you move more than 1\u00a0km, and keeps no history.',
         action: 'Continue',
       },
       declined: {
@@ -44,6 +45,7 @@ export const locationMessages = defineMessages({
     },
   },
   de: {
+    description: 'Folgt dir unterwegs',
     locating: 'Standort wird gesucht …',
     notNow: 'Jetzt nicht',
     tryAgain: 'Erneut versuchen',
@@ -74,7 +76,7 @@ export const locationMessages = defineMessages({
       explanation: {
         title: 'Nimm diese Warnung mit',
         message:
-          'Um dich bei geschlossener App dort zu warnen, wo du bist, braucht Nieselo immer Zugriff auf den Standort. Nach mehr als 1 km Weg geht deine gerundete Position an den Warnserver. Ein Verlauf wird nicht gespeichert.',
+          'Um dich bei geschlossener App dort zu warnen, wo du bist, braucht Nieselo immer Zugriff auf den Standort. Nach mehr als 1\u00a0km Weg geht deine gerundete Position an den Warnserver. Ein Verlauf wird nicht gespeichert.',
         action: 'Weiter',
       },
       declined: {

@@ -1,3 +1,20 @@
 import { defineMessages } from '../defineMessages';
 
-export const onboardingMessages = defineMessages({ en: {}, de: {} });
+export const onboardingMessages = defineMessages({
+  en: {
+    appName: 'Nieselo',
+    tagline: 'See the week in one chart. Hear about rain, frost and wind before they arrive.',
+    privacyTitle: 'No account, no ads, no tracking',
+    privacyMessage: 'Only what your alerts need is stored off this phone.',
+    units: 'Your units',
+    searchPlace: 'Search a place',
+  },
+  de: {
+    appName: 'Nieselo',
+    tagline: 'Die Woche auf einen Blick. Erfahre von Regen, Frost und Wind, bevor sie da sind.',
+    privacyTitle: 'Ohne Konto, Werbung und Tracking',
+    privacyMessage: 'Unser Server speichert nur, was deine Warnungen brauchen.',
+    units: 'Deine Einheiten',
+    searchPlace: 'Ort suchen',
+  },
+});
