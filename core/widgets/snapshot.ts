@@ -98,18 +98,18 @@ export interface WidgetConditions {
 export interface WidgetRain {
   /** Precipitation is falling or expected. */
   isWet: boolean;
-  /** "Rain from 14:35, about 2.4 mm", "Dry until 16:00", "Forecast: no rain until 16:00" */
+  /** "Rain from 14:35, about 2.4 mm", "Dry until 16:00", "Forecast: dry until 19:00" */
   text: string;
   /** For one line: "Rain from 14:35" */
   shortText: string;
-  /** For large type and circular widgets: "14:35", "Now", "Dry", "1.3 mm" */
+  /** For large type and circular widgets: "14:35", "Now", "No rain", "1.3 mm" */
   headline: string;
   /** Present while the radar shows rain ahead. Its minutes, rounded up, replace `headline`. */
   countdown: {
     startsAt: Timestamp;
     /** "Rain in {minutes} min" */
     template: TextTemplate;
-    /** For widgets that cannot count down: "In 20 min, as of 14:15" */
+    /** For widgets that cannot count down: "In 20 min (at 14:15)" */
     datedText: string;
   } | null;
   /** The 5-minute steps from the current one. Empty without radar. */

@@ -1,0 +1,123 @@
+// react-native-notify-kit loads its native module on the first call, so iOS can import this file.
+import notifyKit, {
+  AndroidVisibility,
+  EventType,
+  type Event,
+  type Notification,
+} from 'react-native-notify-kit';
+import { alertPushSchema, type AlertPush } from '../../core/alerts/alertPush';
+import type { LiveActivityService } from '../../core/services/liveActivities';
+import type { NotificationText } from '../../core/services/push';
+import type { Unsubscribe } from '../../core/services/system';
+import { PALETTES } from '../../theme';
+import { systemClock } from '../clock';
+import { readLastSentAt, recordPush } from './countdownHistory';
+
+/** The drawable that the config plugin of expo-notifications generates. */
+const SMALL_ICON = 'notification_icon';
+
+let lastPresentation: Promise<unknown> = Promise.resolve();
+
+/** Undefined for a notification that is not a countdown. */
+function getCountdownPush(notification: Notification | undefined): AlertPush | undefined {
+  const json = notification?.data?.countdownPush;
+  return typeof json === 'string' ? alertPushSchema.safeParse(JSON.parse(json)).data : undefined;
+}
+
+async function getDisplayedCountdowns(): Promise<AlertPush[]> {
+  const displayed = await notifyKit.getDisplayedNotifications();
+  return displayed.flatMap(({ notification }) => getCountdownPush(notification) ?? []);
+}
+
+/** The library parses a notification's title and body as HTML. */
+function escapeHtml(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+}
+
+async function displayCountdown(push: AlertPush, { title, body }: NotificationText): Promise<void> {
+  const remainingMs = Date.parse(push.expiresAt) - systemClock.now();
+  if (remainingMs <= 0) return;
+  await notifyKit.displayNotification({
+    id: push.eventId,
+    title: escapeHtml(title),
+    body: escapeHtml(body),
+    data: { countdownPush: JSON.stringify(push) },
+    android: {
+      channelId: push.type,
+      smallIcon: SMALL_ICON,
+      color: PALETTES.light.precipitation,
+      visibility: AndroidVisibility.PUBLIC,
+      ongoing: true,
+      autoCancel: false,
+      onlyAlertOnce: true,
+      timestamp: Date.parse(push.triggeredFor),
+      showChronometer: true,
+      chronometerDirection: 'down',
+      // Removes the countdown even if its "end" push never arrives.
+      timeoutAfter: remainingMs,
+    },
+  });
+}
+
+async function applyPush(push: AlertPush, text: NotificationText): Promise<void> {
+  const lastSentAt = await readLastSentAt(push.eventId);
+  if (lastSentAt !== null && Date.parse(push.sentAt) < lastSentAt) return;
+  if (push.action === 'end') {
+    await notifyKit.cancelDisplayedNotification(push.eventId);
+  } else {
+    const isDisplayed = (await getDisplayedCountdowns()).some(
+      ({ eventId }) => eventId === push.eventId,
+    );
+    // A countdown that has ended, or that the user has dismissed, does not return.
+    if (isDisplayed || lastSentAt === null) await displayCountdown(push, text);
+  }
+  await recordPush(push);
+}
+
+/** Starts, updates or ends the countdown of `push.eventId`. Pushes may arrive in any order. */
+export function presentCountdown(push: AlertPush, text: NotificationText): Promise<void> {
+  const presentation = lastPresentation.then(() => applyPush(push, text));
+  lastPresentation = Promise.allSettled([presentation]);
+  return presentation;
+}
+
+async function dismissCountdownsExcept(ruleIds: readonly string[]): Promise<void> {
+  for (const { eventId, ruleId } of await getDisplayedCountdowns()) {
+    if (!ruleIds.includes(ruleId)) await notifyKit.cancelDisplayedNotification(eventId);
+  }
+}
+
+export function dismissCountdowns(): Promise<void> {
+  return dismissCountdownsExcept([]);
+}
+
+/** Also reports the tap that launched the app. The library supports one listener at a time. */
+export function onCountdownTap(listener: (push: AlertPush) => Promise<void>): Unsubscribe {
+  let isSubscribed = true;
+
+  async function reportTap(notification: Notification | undefined): Promise<void> {
+    const push = getCountdownPush(notification);
+    if (push && isSubscribed) await listener(push);
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) await reportTap(detail.notification);
+  }
+
+  notifyKit.onBackgroundEvent(handleEvent);
+  const unsubscribeForeground = notifyKit.onForegroundEvent((event) => void handleEvent(event));
+  void notifyKit.getInitialNotification().then((initial) => reportTap(initial?.notification));
+  return () => {
+    isSubscribed = false;
+    unsubscribeForeground();
+  };
+}
+
+/** A countdown is driven by ordinary pushes, so Android has no activity tokens. */
+export function createAndroidLiveActivities(): LiveActivityService {
+  return {
+    getTokens: async () => ({}),
+    onTokensChange: () => () => {},
+    endActivitiesExcept: dismissCountdownsExcept,
+  };
+}
