@@ -154,3 +154,15 @@ export function summarizeRules(
   const typeText = formatAlertType(alert.rule.type, formatter);
   return { text: `${countText} · ${typeText} ${formatAlertTime(alert, context)}`, isActive: true };
 }
+
+/** "Last sent on 11 April at 14:15" */
+export function formatLastFired(
+  firedAt: Timestamp,
+  { timeZone }: Place,
+  formatter: Formatter,
+): string {
+  return formatter.t('alerts.editor.lastFired', {
+    date: formatter.formatDate(firedAt, timeZone),
+    time: formatter.formatTime(firedAt, timeZone),
+  });
+}

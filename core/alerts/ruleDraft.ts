@@ -13,6 +13,8 @@ import {
 import { formatDisplayValue, parseThreshold, type ThresholdError } from './thresholdInput';
 import { getThresholdScale, toDisplayValue, type ThresholdScale } from './thresholdScale';
 
+const DEFAULT_DELIVERY: Delivery = 'notification';
+
 /** The fields of a rule that the editor sets. */
 export type RuleSettings = RuleCondition & Pick<AlertRule, 'delivery'>;
 
@@ -40,6 +42,15 @@ export function suggestAlertType(place: Place, rules: readonly AlertRule[]): Ale
   return unusedType ?? 'frost';
 }
 
+function getDefaultSettings(type: AlertType): RuleSettings {
+  return {
+    type,
+    threshold: THRESHOLD_LIMITS[type].default,
+    leadMinutes: type === 'rainSoon' ? LEAD_MINUTES_LIMITS.default : null,
+    delivery: DEFAULT_DELIVERY,
+  };
+}
+
 export function createRuleDraft({
   type,
   leadMinutes,
@@ -49,7 +60,7 @@ export function createRuleDraft({
     type,
     thresholdTexts: {},
     leadMinutes: leadMinutes ?? LEAD_MINUTES_LIMITS.default,
-    delivery: delivery ?? 'notification',
+    delivery: delivery ?? DEFAULT_DELIVERY,
   };
 }
 
@@ -80,12 +91,12 @@ export function hasSameSettings(left: RuleSettings, right: RuleSettings): boolea
   );
 }
 
-/** Whether closing the editor would lose input. Looking through the types of a new rule is none. */
+/** Whether closing the editor would lose input. The defaults of any type are none in a new rule. */
 export function hasUnsavedInput(
-  draft: RuleDraft,
   { settings }: ResolvedDraft,
   savedRule: AlertRule | undefined,
 ): boolean {
-  if (!savedRule) return Object.keys(draft.thresholdTexts).length > 0;
-  return settings === null || !hasSameSettings(settings, savedRule);
+  return (
+    settings === null || !hasSameSettings(settings, savedRule ?? getDefaultSettings(settings.type))
+  );
 }

@@ -14,6 +14,8 @@ export type ThresholdResult =
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 /** Zero-width characters and direction marks, which come with copied text. */
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** The ordinal indicator and the ring above. */
+const DEGREE_LOOKALIKE_PATTERN = /[\u00ba\u02da]/g;
 const QUANTITY_PATTERN = /^([+-]?)\s*(\d+[.,]?\d*|[.,]\d+)([^\d.,+-]*)$/;
 
 /** By unit symbol, in lower case and without spaces, slashes and degree signs. */
@@ -33,6 +35,7 @@ const UNIT_SPELLINGS: Record<string, readonly string[]> = {
 /** Reads a number with a decimal point or comma, and the unit after it, if any. */
 export function parseQuantity(text: string): { value: number; unitText: string } | null {
   const normalizedText = text
+    .replace(DEGREE_LOOKALIKE_PATTERN, '°')
     .normalize('NFKC')
     .replace(INVISIBLE_PATTERN, '')
     .replace(DASH_PATTERN, '-')
@@ -74,15 +77,17 @@ export function parseThreshold(
   return { threshold: clamp(convertToSi(value, unit), siLimits.min, siLimits.max), error: null };
 }
 
-/** Without trailing zeros ("2.5", "60"), except in inches, which always show all decimals. */
+/** "2.5", "60", "0.020" */
 export function formatDisplayValue(
   value: number,
   scale: ThresholdScale,
   formatter: Formatter,
 ): string {
-  const hasFixedDecimals = scale.inputDecimals === scale.unit.decimals;
-  const text = formatter.formatNumber(value, scale.inputDecimals);
-  return hasFixedDecimals ? text : text.replace(/\D?0+$/, '');
+  const [, fractionDigits = ''] = String(roundToDecimals(value, scale.inputDecimals)).split('.');
+  return formatter.formatNumber(
+    value,
+    scale.hasFixedDecimals ? scale.inputDecimals : fractionDigits.length,
+  );
 }
 
 /** "−2.5 °C" */
@@ -94,12 +99,13 @@ export function formatDisplayQuantity(
   return `${formatDisplayValue(value, scale, formatter)}${NO_BREAK_SPACE}${scale.unit.symbol}`;
 }
 
-export function formatThresholdError(
-  error: ThresholdError,
+/** The text below the threshold field: what is wrong with its value, or else the valid range. */
+export function formatThresholdHint(
+  error: ThresholdError | null,
   scale: ThresholdScale,
   formatter: Formatter,
 ): string {
-  return formatter.t(`alerts.editor.error.${error}`, {
+  return formatter.t(error ? `alerts.editor.error.${error}` : 'alerts.editor.range', {
     min: formatDisplayValue(scale.min, scale, formatter),
     max: formatDisplayQuantity(scale.max, scale, formatter),
     resolution: formatDisplayQuantity(10 ** -scale.inputDecimals, scale, formatter),

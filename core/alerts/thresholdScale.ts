@@ -10,6 +10,8 @@ interface ThresholdFormat {
   unit: UnitDefinition;
   /** The most decimals that a threshold can have. */
   inputDecimals: number;
+  /** Shows trailing zeros up to `inputDecimals`. */
+  hasFixedDecimals?: boolean;
   step: number;
 }
 
@@ -36,12 +38,12 @@ const GUST_FORMATS: Record<Units['windUnit'], ThresholdFormat> = {
 
 const RAIN_RATE_FORMATS: Record<Units['precipUnit'], ThresholdFormat> = {
   mm: { unit: { ...mm, symbol: 'mm/h' }, inputDecimals: 1, step: 1 },
-  in: { unit: { ...inch, symbol: 'in/h' }, inputDecimals: 2, step: 0.05 },
+  in: { unit: { ...inch, symbol: 'in/h' }, inputDecimals: 2, hasFixedDecimals: true, step: 0.05 },
 };
 
 const RADAR_STEP_FORMATS: Record<Units['precipUnit'], ThresholdFormat> = {
   mm: { unit: mm, inputDecimals: 2, step: 0.1 },
-  in: { unit: { ...inch, decimals: 3 }, inputDecimals: 3, step: 0.004 },
+  in: { unit: { ...inch, decimals: 3 }, inputDecimals: 3, hasFixedDecimals: true, step: 0.004 },
 };
 
 function getThresholdFormat(type: AlertType, units: Units): ThresholdFormat {

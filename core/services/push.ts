@@ -40,6 +40,8 @@ export interface NotificationText {
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** Android: the types whose channel the user has turned off. */
+  getBlockedTypes(): Promise<AlertType[]>;
   /** Android: creates or renames one channel per alert type. */
   configureChannels(channelNames: Record<AlertType, string>): Promise<void>;
   /**

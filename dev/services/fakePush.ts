@@ -26,6 +26,8 @@ export interface FakeNotifications extends NotificationService {
   /** Every `presentAlert` call since the last `dismissAll`, oldest first. */
   presentedAlerts: PresentedAlert[];
   channelNames: Partial<Record<AlertType, string>>;
+  /** The channels that the user has turned off in the system settings. */
+  blockedTypes: Set<AlertType>;
 }
 
 /** The fake is an Android phone, where the app itself presents every push. */
@@ -74,9 +76,12 @@ export function createFakePushGateway(environment: EnvironmentStore): FakePushGa
 export function createFakeNotifications(environment: EnvironmentStore): FakeNotifications {
   const presentedAlerts: PresentedAlert[] = [];
   const channelNames = {};
+  const blockedTypes = new Set<AlertType>();
   return {
     presentedAlerts,
     channelNames,
+    blockedTypes,
+    getBlockedTypes: async () => [...blockedTypes],
     getPermission: async () => environment.getState().notificationPermission,
     async requestPermission() {
       const { notificationPermission, acceptsPrompts } = environment.getState();

@@ -1,6 +1,8 @@
 import type { NotificationPermission } from '../../core/services/push';
 import type { BaseRuntime } from '../baseRuntime';
+import { startChannelUpdates } from '../push/notificationChannels';
 import { trackPushAccess, type PushAccessStore } from '../push/pushAccess';
+import { startPushInbox } from '../push/pushInbox';
 import { getRegistrationContent } from '../sync/registrationContent';
 import { createRegistrationSync, type RegistrationSync } from '../sync/registrationSync';
 import { hasResumed } from './sessionEvents';
@@ -11,7 +13,7 @@ export interface AlertsController extends Pick<RegistrationSync, 'syncState' | '
   syncRegistration(): Promise<void>;
   /** Shows the system's prompt, if the system still allows one. */
   requestNotificationPermission(): Promise<NotificationPermission>;
-  /** Deletes all rules and resolves without waiting for the server, which is retried. */
+  /** Deletes all rules, notifications and live activities. Does not wait for the server. */
   deleteRegistration(): Promise<void>;
 }
 
@@ -37,7 +39,8 @@ export function startAlerts(
     runtime,
     pushAccess,
   );
-  //INBOX
+  const { clearPushes } = startPushInbox(runtime, runBackgroundWork);
+  startChannelUpdates(runtime);
 
   async function syncRegistration(): Promise<void> {
     await Promise.all([endObsoleteActivities(runtime), runSync()]);
@@ -47,11 +50,13 @@ export function startAlerts(
     await runtime.ready;
     session.setState({ undoableDeletion: null });
     userData.setState({ rules: [] });
-    await Promise.all([scheduleDeletion(), services.notifications.dismissAll()]);
+    await Promise.all([scheduleDeletion(), clearPushes()]);
     void syncRegistration();
   }
 
-  pushAccess.subscribe(syncRegistration);
+  pushAccess.subscribe(({ pushToken }, previous) => {
+    if (pushToken !== undefined && pushToken !== previous.pushToken) void syncRegistration();
+  });
   services.liveActivities.onTokensChange(syncRegistration);
   userData.subscribe(({ places, rules, settings }, previous) => {
     const isMyLocationToggled = settings.myLocationEnabled !== previous.settings.myLocationEnabled;

@@ -17,7 +17,7 @@ interface DeliveryIssues {
 export function useDeliveryIssues(place: Place): DeliveryIssues {
   const { alerts } = useRuntime();
   const rules = useRules(place.id);
-  const { pushToken } = useStore(alerts.pushAccess);
+  const { pushToken, blockedTypes } = useStore(alerts.pushAccess);
   const confirmed = useStore(alerts.syncState, (state) => state.confirmed);
   const syncStatus = useStore(alerts.syncStatus);
 
@@ -29,7 +29,8 @@ export function useDeliveryIssues(place: Place): DeliveryIssues {
 
   function getRuleIssue(rule: AlertRule): DeliveryIssue | null {
     const isAwaitingToken = pushToken === undefined && confirmed?.pushToken === null;
-    if (!rule.paused && pushToken === null) return 'notificationsOff';
+    const isBlocked = pushToken === null || blockedTypes?.includes(rule.type);
+    if (!rule.paused && isBlocked) return 'notificationsOff';
     if (!rule.paused && isAwaitingToken) return 'notSynced';
     return syncStatus === 'ok' || isConfirmed(rule) ? null : 'notSynced';
   }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AlertType } from '../../core/alerts/rule';
 import type { NotificationPermission } from '../../core/services/push';
 import { hasResumed } from '../alerts/sessionEvents';
 import type { BaseRuntime } from '../baseRuntime';
@@ -8,6 +9,7 @@ export interface PushAccess {
   permission?: NotificationPermission;
   /** Null without permission or push credentials. */
   pushToken?: string | null;
+  blockedTypes?: AlertType[];
 }
 
 export type PushAccessStore = StoreApi<PushAccess>;
@@ -36,6 +38,7 @@ export function trackPushAccess({ services, session }: BaseRuntime): PushAccessT
   async function refreshAccess(): Promise<void> {
     try {
       setPermission(await notifications.getPermission());
+      pushAccess.setState({ blockedTypes: await notifications.getBlockedTypes() });
       setToken(await push.register());
     } catch (error) {
       logger.warn(`push registration failed: ${String(error)}`);

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import type { AlertType } from '../../core/alerts/rule';
 
-/** Without `ruleId`, the editor creates a rule and starts with `type`. */
-export type RuleEditorParams = { placeId: string; ruleId?: string; type?: AlertType };
+/** Without `ruleId`, the editor creates a rule. */
+export type RuleEditorParams = { placeId: string; ruleId?: string };
 
 export function openRuleEditor(params: RuleEditorParams): void {
   router.navigate({ pathname: '/rule', params });

@@ -10,7 +10,7 @@ export const alertsMessages = defineMessages({
       heavyRain: 'Heavy rain',
     },
     title: {
-      rainSoon: 'Rain soon, from {{threshold}} in 5\u00a0min',
+      rainSoon: 'Rain soon, from {{threshold}} per 5\u00a0min',
       frost: 'Frost at {{threshold}} or below',
       heat: 'Heat at {{threshold}} or above',
       wind: 'Gusts of {{threshold}} or more',
@@ -68,8 +68,15 @@ export const alertsMessages = defineMessages({
     limit: 'A place can have up to {{limit}} alerts. Delete one to add another.',
     detail: {
       name: 'Name',
-      rename: 'Rename',
+      rename: 'Rename {{place}}',
       saveName: 'Save name',
+      nameError: { empty: 'Enter a name.', tooLong: 'Use at most {{limit}} characters.' },
+      myLocationHint: 'Moves with you',
+      turnOff: 'Turn off My location',
+      turnOffTitle: 'Turn off My location?',
+      turnOffMessage:
+        'Its alerts stop. They stay on this device and return when you turn it on again.',
+      turnOffConfirm: 'Turn off',
       alerts: 'Alerts',
       emptyTitle: 'No alerts yet',
       emptyMessage:
@@ -93,7 +100,8 @@ export const alertsMessages = defineMessages({
         heavyRain: 'Alert me when rain reaches',
       },
       threshold: 'Threshold in {{unit}}',
-      perRadarStep: 'in 5\u00a0min',
+      perRadarStep: 'per 5\u00a0min',
+      range: '{{min}} to {{max}}',
       decrease: 'Decrease threshold',
       increase: 'Increase threshold',
       error: {
@@ -118,7 +126,7 @@ export const alertsMessages = defineMessages({
         'It needs the radar, which covers Germany and neighbouring regions only. The other alerts work worldwide.',
       useHeavyRain: 'Use heavy rain instead',
       lastFired: 'Last sent on {{date}} at {{time}}',
-      duplicate: 'You already have this alert.',
+      duplicate: 'You already have this alert',
       save: 'Save alert',
       delete: 'Delete alert',
       deleteTitle: 'Delete this alert?',
@@ -213,8 +221,18 @@ export const alertsMessages = defineMessages({
     limit: 'Ein Ort kann bis zu {{limit}} Warnungen haben. Lösche eine, um Platz zu schaffen.',
     detail: {
       name: 'Name',
-      rename: 'Umbenennen',
+      rename: '{{place}} umbenennen',
       saveName: 'Namen speichern',
+      nameError: {
+        empty: 'Gib einen Namen ein.',
+        tooLong: 'Verwende höchstens {{limit}} Zeichen.',
+      },
+      myLocationHint: 'Wandert mit dir',
+      turnOff: 'Meinen Standort ausschalten',
+      turnOffTitle: '„Mein Standort“ ausschalten?',
+      turnOffMessage:
+        'Seine Warnungen ruhen dann. Sie bleiben auf diesem Gerät und gelten wieder, wenn du ihn einschaltest.',
+      turnOffConfirm: 'Ausschalten',
       alerts: 'Warnungen',
       emptyTitle: 'Noch keine Warnungen',
       emptyMessage:
@@ -239,6 +257,7 @@ export const alertsMessages = defineMessages({
       },
       threshold: 'Grenzwert in {{unit}}',
       perRadarStep: 'in 5\u00a0Min.',
+      range: '{{min}} bis {{max}}',
       decrease: 'Grenzwert verringern',
       increase: 'Grenzwert erhöhen',
       error: {
@@ -263,7 +282,7 @@ export const alertsMessages = defineMessages({
         'Dafür braucht es das Radar, das nur Deutschland und angrenzende Regionen erfasst. Die anderen Warnungen gibt es weltweit.',
       useHeavyRain: 'Starkregen wählen',
       lastFired: 'Zuletzt gesendet am {{date}} um {{time}}',
-      duplicate: 'Diese Warnung hast du schon.',
+      duplicate: 'Diese Warnung hast du schon',
       save: 'Warnung speichern',
       delete: 'Warnung löschen',
       deleteTitle: 'Diese Warnung löschen?',
