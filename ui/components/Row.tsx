@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-nati
 import { SPACING, usePalette, type ColorToken } from '../../theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 interface RowProps extends AccessibilityProps {
   title: ReactNode;
@@ -31,9 +32,10 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactNode {
   const palette = usePalette();
+  const { hasLargeText } = useLayout();
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={iconColor} />}
+      {icon && !hasLargeText && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text weight="semibold" color={titleColor}>
           {title}

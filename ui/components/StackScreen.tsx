@@ -1,73 +1,18 @@
-import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormatter } from '../../state/hooks';
-import { CARD_GAP, MAX_COLUMN_WIDTH, PAGE_MARGIN, SPACING } from '../../theme';
-import { IconButton } from './IconButton';
+import { PAGE_MARGIN } from '../../theme';
 import { closeScreen } from './navigation';
-import { Text } from './Text';
+import { Page, type PageProps } from './Page';
 import { ToastHost } from './ToastHost';
-import { useLayout } from './useLayout';
 
-interface StackScreenProps {
-  title: string;
-  /** A modal has a close button instead of a back button. */
-  isModal?: boolean;
-  children: ReactNode;
-}
-
-/** A page above the tabs: a fixed header, and content that scrolls clear of the keyboard. */
-export function StackScreen({ title, isModal, children }: StackScreenProps): ReactNode {
-  const { t } = useFormatter();
-  const { top } = useLayout().contentInsets;
-  const { right, bottom, left } = useSafeAreaInsets();
+/** A page of the navigation stack above the tabs. */
+export function StackScreen(pageProps: Omit<PageProps, 'onClose' | 'overlay'>): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
-    // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.screen, { paddingTop: top, paddingRight: right, paddingLeft: left }]}>
-        <View style={[styles.column, styles.header]}>
-          <IconButton
-            icon={isModal ? XIcon : CaretLeftIcon}
-            label={t(isModal ? 'common.close' : 'common.back')}
-            onPress={closeScreen}
-          />
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            { paddingBottom: bottom + PAGE_MARGIN },
-          ]}
-        >
-          {children}
-        </ScrollView>
-        <ToastHost bottom={bottom + PAGE_MARGIN} />
-      </View>
-    </KeyboardAvoidingView>
+    <Page
+      {...pageProps}
+      onClose={closeScreen}
+      overlay={<ToastHost bottom={bottom + PAGE_MARGIN} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH + 2 * PAGE_MARGIN,
-    alignSelf: 'center',
-    paddingHorizontal: PAGE_MARGIN,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-  title: { flex: 1 },
-  content: { flexGrow: 1, gap: CARD_GAP, paddingTop: SPACING.xs },
-});

@@ -1,39 +1,13 @@
-import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
-import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
-import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
-import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import { useFonts } from 'expo-font';
-import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSession } from '../../state/hooks';
-import { loadStoredData } from '../../state/loadStoredData';
-import { useRuntime } from '../../state/RuntimeProvider';
-import { AppearanceProvider } from './AppearanceProvider';
+import type { ReactNode } from 'react';
+import { AppRoot } from './AppRoot';
 import { DamagedDataDialog } from './DamagedDataDialog';
 import { RootStack } from './RootStack';
-import { UnexpectedErrorScreen } from './UnexpectedErrorScreen';
-
-const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, Figtree_800ExtraBold };
 
 export function RootLayout(): ReactNode {
-  const runtime = useRuntime();
-  const loadStatus = useSession((session) => session.loadStatus);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isLoading = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
-
-  useEffect(() => {
-    if (!isLoading) runtime.services.system.hideSplashScreen();
-  }, [runtime, isLoading]);
-
-  if (isLoading) return null;
-  if (loadStatus === 'failed')
-    return <UnexpectedErrorScreen retry={() => loadStoredData(runtime)} />;
   return (
-    <GestureHandlerRootView>
-      <AppearanceProvider>
-        <RootStack />
-        <DamagedDataDialog />
-      </AppearanceProvider>
-    </GestureHandlerRootView>
+    <AppRoot>
+      <RootStack />
+      <DamagedDataDialog />
+    </AppRoot>
   );
 }
