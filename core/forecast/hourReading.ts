@@ -11,18 +11,23 @@ export interface HourReading {
   windDirection: string;
   /** In the unit of `wind`; "~31" when estimated. */
   gust: string;
+  /** "31 km/h (estimated)" */
+  gustDescription: string;
   /** In percent. */
   cloud: string;
 }
 
 export function formatHourReading(hour: ForecastHour, formatter: Formatter): HourReading {
-  const gust = formatter.formatWindSpeed(hour.gustMs).value;
+  const gust = formatter.formatWindSpeed(hour.gustMs);
   return {
     temperature: formatter.formatDegrees(hour.tempC),
     precipitation: formatter.formatPrecipitation(hour.precipMm),
     wind: formatter.formatWindSpeed(hour.windMs),
     windDirection: formatter.formatWindDirection(hour.windDirDeg),
-    gust: hour.isGustEstimated ? `~${gust}` : gust,
+    gust: hour.isGustEstimated ? `~${gust.value}` : gust.value,
+    gustDescription: hour.isGustEstimated
+      ? formatter.t('forecast.estimatedValue', { value: gust.text })
+      : gust.text,
     cloud: formatter.formatNumber(hour.cloudPct, 0),
   };
 }
@@ -47,16 +52,18 @@ export function formatPrecipitationLabel(hour: ForecastHour, { t }: Formatter): 
 
 /** All values of `hour` in words, for screen readers and large text. */
 export function describeHourValues(hour: ForecastHour, formatter: Formatter): string {
-  const { t, formatTemperature, formatWindSpeed } = formatter;
-  const { precipitation, wind, windDirection, cloud } = formatHourReading(hour, formatter);
-  const gust = formatWindSpeed(hour.gustMs).text;
+  const { t, formatTemperature } = formatter;
+  const { precipitation, wind, windDirection, gustDescription, cloud } = formatHourReading(
+    hour,
+    formatter,
+  );
   return t('forecast.hourValues', {
     condition: formatCondition(hour.symbol, formatter),
     temperature: formatTemperature(hour.tempC).text,
     precipitation: precipitation.text,
     wind: wind.text,
     windDirection,
-    gust: hour.isGustEstimated ? t('forecast.estimatedValue', { value: gust }) : gust,
+    gust: gustDescription,
     cloud,
   });
 }

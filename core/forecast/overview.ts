@@ -1,7 +1,7 @@
 import type { Place } from '../places/place';
 import { DAY_MS, HOUR_MS, type Timestamp } from '../time/duration';
 import { findDayAt, groupByDay, type ForecastDay } from './days';
-import { selectHours, type ForecastHour } from './forecast';
+import { selectHours, type Forecast, type ForecastHour } from './forecast';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -14,9 +14,9 @@ export interface TemperatureRange {
 export interface ForecastOverview {
   place: Place;
   now: Timestamp;
-  hours: readonly ForecastHour[];
+  forecast: Forecast;
   currentHour: ForecastHour;
-  /** All days of `hours`, including elapsed ones. */
+  /** All days of `forecast`, including elapsed ones. */
   days: ForecastDay[];
   /** Undefined only when the forecast ends with a period that began yesterday. */
   today: ForecastDay | undefined;
@@ -24,18 +24,18 @@ export interface ForecastOverview {
   week: ForecastDay[];
 }
 
-/** Null when `hours` does not cover `now`. */
+/** Null when `forecast` does not cover `now`. */
 export function createForecastOverview(
   place: Place,
-  hours: readonly ForecastHour[],
+  forecast: Forecast,
   now: Timestamp,
 ): ForecastOverview | null {
   // A phone whose clock is slow can receive a forecast that starts with its next hour.
-  const [currentHour] = selectHours(hours, now, now + HOUR_MS);
+  const [currentHour] = selectHours(forecast.hours, now, now + HOUR_MS);
   if (!currentHour) return null;
-  const days = groupByDay(hours, place.timeZone);
+  const days = groupByDay(forecast.hours, place.timeZone);
   const week = days.filter((day) => day.end > now).slice(0, WEEK_DAY_COUNT);
-  return { place, now, hours, currentHour, days, today: findDayAt(days, now), week };
+  return { place, now, forecast, currentHour, days, today: findDayAt(days, now), week };
 }
 
 /** The days of the list, each with only its periods of the next `dayCount` × 24 hours. */

@@ -26,8 +26,8 @@ const THRESHOLD_COLORS = [
 export interface TemperatureLayer {
   linePath: string;
   areaPath: string;
-  /** The position of 0 °C, which may lie above the lane; null when the curve never falls below. */
-  freezingY: number | null;
+  /** The position of 0 °C within the lane; the lane's bottom when the curve never falls below. */
+  freezingY: number;
   labels: ChartLabel[];
   thresholds: ChartLabel[];
   getCurveY(x: number): number;
@@ -64,13 +64,14 @@ export function createTemperatureLayer(context: ChartContext): TemperatureLayer 
       value: tempC,
     })),
   );
+  const { top, bottom } = context.lanes.temperature;
   const valuesC = getValues(series);
   const thresholds = selectNearThresholds(context, valuesC);
   const toY = createScale(context, [...valuesC, ...thresholds.map(({ tempC }) => tempC)]);
   return {
     linePath: createLinePath(series, toY),
-    areaPath: createAreaPath(series, toY, () => context.lanes.temperature.bottom),
-    freezingY: Math.min(...valuesC) < 0 ? toY(0) : null,
+    areaPath: createAreaPath(series, toY, () => bottom),
+    freezingY: Math.min(...valuesC) < 0 ? Math.max(top, toY(0)) : bottom,
     labels: createTemperatureLabels(context, series, toY),
     thresholds: thresholds.map(({ tempC, color }) => {
       const text = context.formatter.formatDegrees(tempC);

@@ -3,7 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const forecastMessages = defineMessages({
   en: {
     localTime: 'Local time {{time}}',
-    highAndLow: 'high {{high}}, low {{low}}',
+    dayValues:
+      '{{day}}: {{condition}}, high {{high}}, low {{low}}, precipitation {{precipitation}}',
     opensRadar: 'Opens the rain radar',
     hourValues:
       '{{condition}}, {{temperature}}, precipitation {{precipitation}}, wind {{windDirection}} {{wind}}, gusts {{gust}}, cloud {{cloud}}\u00a0%',
@@ -34,7 +35,7 @@ export const forecastMessages = defineMessages({
     },
     status: {
       offline: 'You are offline',
-      failed: 'The weather service is not responding',
+      requestFailed: 'The weather service is not responding',
       loading: 'Looking for a newer forecast',
     },
     updateFailed: 'The forecast could not be updated',
@@ -42,14 +43,15 @@ export const forecastMessages = defineMessages({
       title: 'No forecast yet',
       expiredTitle: 'This forecast has run out',
       offline: 'You are offline. The forecast loads as soon as you are connected.',
-      failed: 'The weather service is not responding. Please try again in a moment.',
+      requestFailed: 'The weather service is not responding. Please try again in a moment.',
     },
     placeNotFound: 'This place is no longer in your list',
     credits: 'Data from MET Norway and Deutscher Wetterdienst',
   },
   de: {
     localTime: 'Ortszeit {{time}}',
-    highAndLow: 'höchstens {{high}}, mindestens {{low}}',
+    dayValues:
+      '{{day}}: {{condition}}, Höchstwert {{high}}, Tiefstwert {{low}}, Niederschlag {{precipitation}}',
     opensRadar: 'Öffnet das Regenradar',
     hourValues:
       '{{condition}}, {{temperature}}, Niederschlag {{precipitation}}, Wind {{windDirection}} {{wind}}, Böen {{gust}}, Wolken {{cloud}}\u00a0%',
@@ -80,7 +82,7 @@ export const forecastMessages = defineMessages({
     },
     status: {
       offline: 'Du bist offline',
-      failed: 'Der Wetterdienst antwortet nicht',
+      requestFailed: 'Der Wetterdienst antwortet nicht',
       loading: 'Neue Vorhersage wird geladen',
     },
     updateFailed: 'Die Vorhersage konnte nicht aktualisiert werden',
@@ -88,7 +90,7 @@ export const forecastMessages = defineMessages({
       title: 'Noch keine Vorhersage',
       expiredTitle: 'Diese Vorhersage ist abgelaufen',
       offline: 'Du bist offline. Die Vorhersage wird geladen, sobald du verbunden bist.',
-      failed: 'Der Wetterdienst antwortet nicht. Bitte versuche es gleich noch einmal.',
+      requestFailed: 'Der Wetterdienst antwortet nicht. Bitte versuche es gleich noch einmal.',
     },
     placeNotFound: 'Dieser Ort ist nicht mehr in deiner Liste',
     credits: 'Datenbasis: MET Norway und Deutscher Wetterdienst',

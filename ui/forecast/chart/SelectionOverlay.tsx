@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { describeHour } from '../../../core/forecast/hourReading';
+import type { ForecastOverview } from '../../../core/forecast/overview';
+import type { MeteogramGeometry } from '../../../core/meteogram/meteogram';
+import { useHourSelectionStore, useSelectedHour } from '../../../state/forecast/hourSelection';
+import { Crosshair } from './Crosshair';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface SelectionOverlayProps {
+  overview: ForecastOverview;
+  geometry: MeteogramGeometry;
+}
+
+/** Shows the crosshair, and is the chart's element for screen readers. */
+export function SelectionOverlay({ overview, geometry }: SelectionOverlayProps): ReactNode {
+  const { formatter, visibleHours } = geometry.context;
+  const selectionStore = useHourSelectionStore();
+  const selectedHour = useSelectedHour(overview);
+  const hour = selectedHour ?? overview.currentHour;
+
+  function selectAdjacentHour({ nativeEvent }: AccessibilityActionEvent): void {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const adjacentHour = visibleHours[visibleHours.indexOf(hour) + step];
+    if (adjacentHour) selectionStore.setState({ time: adjacentHour.time });
+  }
+
+  return (
+    <View
+      accessible
+      // On iOS, role="slider" does not set the adjustable trait.
+      accessibilityRole="adjustable"
+      aria-label={formatter.t('forecast.chart.label')}
+      aria-valuetext={describeHour(hour, overview.place.timeZone, formatter)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={selectAdjacentHour}
+      style={StyleSheet.absoluteFill}
+    >
+      {selectedHour && <Crosshair geometry={geometry} hour={selectedHour} />}
+    </View>
+  );
+}
