@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../../core/services/system';
 import type { BaseRuntime } from '../../state/baseRuntime';
 import { WEATHER_QUERY_SCOPE } from '../../state/weather/weatherQueries';
@@ -23,7 +24,7 @@ export function startEnvironmentEffects(
   void runtime.ready.then(() => expireWeather(runtime.queryClient));
 
   return environment.subscribe((state, previous) => {
-    if (state.scenario !== previous.scenario) void expireWeather(runtime.queryClient);
+    if (!shallow(state.scenario, previous.scenario)) void expireWeather(runtime.queryClient);
     // On a phone, the user leaves the app to change these, and the app reads them on return.
     if (SYSTEM_SETTINGS.some((field) => state[field] !== previous[field])) {
       environment.setState({ isForeground: false });

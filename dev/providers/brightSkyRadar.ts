@@ -93,7 +93,7 @@ function encodeCells(
   }
   // Typed arrays are little-endian on every supported platform.
   const bytes = new Uint8Array(cells.buffer);
-  const payload = format === 'bytes' ? bytes : zlibSync(bytes, { level: 1, mem: 2 });
+  const payload = format === 'bytes' ? bytes : zlibSync(bytes, { level: 1 });
   return btoa(strFromU8(payload, true));
 }
 
