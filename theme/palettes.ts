@@ -46,6 +46,10 @@ export interface Palette extends Record<ColorToken, string> {
   floatingShadow: string;
   /** One colour per radar class, from the lightest rain to the heaviest. */
   radarClasses: readonly string[];
+  /** The colours of a range bar from −8 to 32 °C, in equal steps. */
+  temperatureScale: readonly string[];
+  /** The colours of stale data. `strong` has the contrast of text on a card. */
+  greys: { strong: string; medium: string; soft: string };
 }
 
 export const PALETTES: Record<ColorScheme, Palette> = {
@@ -55,6 +59,8 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     cardShadow: '0px 10px 24px -12px rgba(12, 37, 71, 0.2)',
     floatingShadow: '0px 6px 20px rgba(12, 37, 71, 0.18)',
     radarClasses: ['#BFE9F8', '#7FD3F3', '#35ABE0', '#1777BE', '#2B4AA0', '#55218A', '#4A0B45'],
+    temperatureScale: ['#2569AC', '#3FA6E0', '#6CCBC4', '#F5CB45', '#EE9422', '#D9503C'],
+    greys: { strong: '#62666C', medium: '#9A9DA2', soft: '#C4C7CB' },
   },
   dark: {
     background: '#07132B',
@@ -95,5 +101,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     cardShadow: '0px 10px 24px -12px rgba(0, 0, 0, 0.4)',
     floatingShadow: '0px 6px 20px rgba(0, 0, 0, 0.45)',
     radarClasses: ['#17456E', '#1A6A9E', '#2196CC', '#56C3EE', '#A9E4F8', '#F7E9A6', '#FFFFFF'],
+    temperatureScale: ['#4C8FDB', '#56B9EE', '#74D6CE', '#F7D154', '#F29D31', '#EC6650'],
+    greys: { strong: '#B4B9C0', medium: '#8C939D', soft: '#677180' },
   },
 };

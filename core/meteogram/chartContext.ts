@@ -11,10 +11,10 @@ import { estimateTextWidth } from './labels';
 import { createLanes, type ChartLanes } from './lanes';
 
 const AXIS_FONT_SIZE = 11;
-const VALUE_AXIS_WIDTH = 34;
+export const VALUE_AXIS_WIDTH = 34;
 const MIN_HOUR_LABEL_GAP = 8;
 /** Larger labels would leave no room for the data; the readout and the list scale further. */
-export const MAX_CHART_TEXT_SCALE = 1.3;
+const MAX_CHART_TEXT_SCALE = 1.3;
 const HOUR_LABEL_STEPS = [1, 2, 3, 6, 12];
 
 export interface MeteogramInput {

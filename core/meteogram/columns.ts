@@ -6,8 +6,8 @@ import { floorToInterval, HOUR_MS } from '../time/duration';
 import { getVisibleSpan, type ChartContext } from './chartContext';
 
 const COLUMN_HOURS = [1, 2, 3, 4, 6];
-const MIN_SYMBOL_SIZE = 21;
-const SYMBOL_LANE_PADDING = 3;
+const MIN_COLUMN_WIDTH = 21;
+const SYMBOL_GAP = 2.5;
 
 /** One weather symbol and one wind arrow, which stand for the same few hours or day. */
 export interface ChartColumn {
@@ -47,7 +47,7 @@ export function createColumns(
   nights: readonly TimeInterval[],
 ): ChartColumn[] {
   const { hourWidth, lanes, visibleHours } = context;
-  const columnHours = COLUMN_HOURS.find((hourCount) => hourCount * hourWidth >= MIN_SYMBOL_SIZE);
+  const columnHours = COLUMN_HOURS.find((hourCount) => hourCount * hourWidth >= MIN_COLUMN_WIDTH);
   const periods: ColumnPeriod[] = columnHours
     ? createHourPeriods(context, columnHours * HOUR_MS, nights)
     : groupByDay(context.hours, context.place.timeZone);
@@ -57,8 +57,8 @@ export function createColumns(
     const [windiestHour] = selectHours(visibleHours, start, end).sort(
       (left, right) => right.windMs - left.windMs,
     );
-    if (!windiestHour || Math.round(width) < MIN_SYMBOL_SIZE) return [];
-    const symbolSize = Math.min(width, lanes.symbols.height - SYMBOL_LANE_PADDING) - 1;
+    if (!windiestHour || Math.round(width) < MIN_COLUMN_WIDTH) return [];
+    const symbolSize = Math.min(width, lanes.symbols.height) - SYMBOL_GAP;
     return { centerX: x + width / 2, symbol, symbolSize, windDirDeg: windiestHour.windDirDeg };
   });
 }

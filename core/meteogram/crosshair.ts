@@ -11,8 +11,9 @@ export interface CrosshairGeometry {
   /** The hour's period. The line is at its start, where the instant values apply. */
   period: HorizontalSpan;
   temperatureY: number;
+  isFreezing: boolean;
   windY: number;
-  /** Names the period at the top of the line. */
+  /** Names the period on the time axis. */
   badge: HorizontalSpan & { text: string };
 }
 
@@ -34,6 +35,7 @@ export function createCrosshair(
   return {
     period,
     temperatureY: temperature.getCurveY(period.x),
+    isFreezing: hour.tempC < 0,
     windY: wind.getCurveY(period.x),
     badge: { text, width, x: clamp(period.x - width / 2, 0, context.width - width) },
   };

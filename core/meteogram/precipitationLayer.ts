@@ -7,7 +7,7 @@ import { createLaneAbove } from './lanes';
 import { createThresholdLabel, createValueAxis, selectThresholds } from './valueAxis';
 
 /** The part of the temperature lane that the highest bar can reach. */
-const LANE_FRACTION = 0.55;
+const LANE_FRACTION = 0.5;
 /** Just over 0.1 in/h. Keeps drizzle from looking like heavy rain. */
 const MIN_FULL_SCALE_MM_PER_HOUR = 2.6;
 /** A threshold is near the data up to this multiple of the highest rate. */
@@ -55,7 +55,8 @@ export function createPrecipitationLayer(context: ChartContext): PrecipitationLa
     bars: visibleHours
       .filter((hour) => hour.precipMm > 0)
       .map((hour) => createBar(context, hour, toY)),
-    ticks,
+    // Without bars, a number beside the curve would be read as a temperature.
+    ticks: maxRate > 0 ? ticks : ticks.slice(0, 1),
     thresholds: thresholds.map((rate) => {
       const text = formatter.formatPrecipitationRate(rate).value;
       return createThresholdLabel(context, { text, centerY: toY(rate), color: 'primary' });

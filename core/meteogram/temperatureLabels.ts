@@ -8,7 +8,7 @@ const LABEL_STYLES = {
   low: { color: 'temperatureLow', fontSize: 13, isBold: true },
   intermediate: { color: 'textSecondary', fontSize: 12, isBold: false },
 } as const;
-const CURVE_DISTANCE = 5;
+const CURVE_DISTANCE = 5.5;
 /** The room that a label needs above or below the curve, at a text scale of 1. */
 export const TEMPERATURE_LABEL_HEIGHT = 22;
 /** An extreme is unsurpassed this long before and after, which leaves one high and low a day. */

@@ -6,7 +6,7 @@ import type { ValueScale } from './curves';
 import type { ChartColor, ChartLabel } from './labels';
 import type { Lane } from './lanes';
 
-const TICK_DISTANCE = 32;
+const TICK_DISTANCE = 26;
 const MIN_TICK_COUNT = 2;
 
 type AxisLabelOptions = Pick<ChartLabel, 'text' | 'centerY' | 'color'>;

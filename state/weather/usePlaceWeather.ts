@@ -1,9 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { needsGustForecast } from '../../core/forecast/gusts';
 import type { PlaceWeather } from '../../core/forecast/placeWeather';
 import type { Coordinates } from '../../core/places/coordinates';
 import { isInRadarCoverage } from '../../core/radar/coverage';
+import { isRadarRunStale, RADAR_CACHE_MS, type Nowcast } from '../../core/radar/nowcast';
+import type { Timestamp } from '../../core/time/duration';
 import { useSession } from '../hooks';
 import { useRuntime } from '../RuntimeProvider';
 import { combineForecasts } from './placeWeather';
@@ -14,8 +16,18 @@ export interface PlaceWeatherState {
   weather: PlaceWeather;
   /** The latest request failed; `weather` may still hold cached data. */
   hasForecastFailed: boolean;
-  /** The place is within radar coverage, and its first nowcast has neither arrived nor failed. */
+  /** The place is within radar coverage, and a usable nowcast has neither arrived nor failed. */
   isNowcastPending: boolean;
+}
+
+/** Retries after a failure do not count, so that the fallback text stays in place meanwhile. */
+function isAwaitingNowcast(
+  { data, isFetched, isFetching, isError }: UseQueryResult<Nowcast>,
+  now: Timestamp,
+): boolean {
+  if (!data) return !isFetched;
+  const isSuperseded = now - data.expiresAt > RADAR_CACHE_MS && isRadarRunStale(data.runTime, now);
+  return isSuperseded && isFetching && !isError;
 }
 
 export function usePlaceWeather(location: Coordinates): PlaceWeatherState {
@@ -34,15 +46,18 @@ export function usePlaceWeather(location: Coordinates): PlaceWeatherState {
     ...getGustQuery(runtime, location),
     enabled: isForeground && needsGusts,
   });
-  const { data: nowcast = null, isPending } = useQuery({
+  const nowcastQuery = useQuery({
     ...getNowcastQuery(runtime, location),
     enabled: isForeground && isCovered,
   });
+  const nowcast = nowcastQuery.data ?? null;
+  const isNowcastPending =
+    isCovered && isAwaitingNowcast(nowcastQuery, runtime.services.clock.now());
 
   const forecast = useMemo(
     () => combineForecasts(baseForecast, gustForecast),
     [baseForecast, gustForecast],
   );
   const weather = useMemo(() => ({ forecast, nowcast }), [forecast, nowcast]);
-  return { weather, hasForecastFailed: isError, isNowcastPending: isCovered && isPending };
+  return { weather, hasForecastFailed: isError, isNowcastPending };
 }

@@ -2,10 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { isForecastStale, type Forecast } from '../../core/forecast/forecast';
 import { useSession } from '../../state/hooks';
 import { PaletteContext, usePalette, type Palette } from '../../theme';
-import { GREYS } from '../../theme/greys';
 
 function createGreyPalette(palette: Palette): Palette {
-  const { strong, medium, soft } = GREYS[palette.scheme];
+  const { strong, medium, soft } = palette.greys;
   return {
     ...palette,
     textPrimary: strong,
@@ -24,6 +23,7 @@ function createGreyPalette(palette: Palette): Palette {
     symbolSnow: medium,
     symbolStormCloud: soft,
     cloudCover: soft,
+    temperatureScale: [medium, medium],
   };
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { TemperatureRange } from '../../core/forecast/overview';
 import { useFormatter } from '../../state/hooks';
-import { SPACING, usePalette, type ColorToken } from '../../theme';
+import { SPACING, usePalette } from '../../theme';
 import { Text } from '../components/Text';
 
 const BAR_HEIGHT = 6;
@@ -12,15 +12,8 @@ const LABEL_WIDTH = 34;
 /** Extends both ends of a bar, so that a day without any change still has one. */
 const BAR_MARGIN_C = 0.5;
 
-/** A temperature has the same colour in every bar, at every place. */
-const GRADIENT_RANGE: TemperatureRange = { lowC: -4, highC: 36 };
-const GRADIENT_COLORS: ColorToken[] = [
-  'temperatureLow',
-  'symbolRain',
-  'symbolSun',
-  'temperatureLine',
-  'temperatureHigh',
-];
+/** The ends of the palette's `temperatureScale`. */
+const GRADIENT_RANGE: TemperatureRange = { lowC: -8, highC: 32 };
 
 interface TemperatureRangeBarProps {
   range: TemperatureRange;
@@ -37,7 +30,7 @@ function Bar({ range, trackRange, markerC }: TemperatureRangeBarProps): ReactNod
   const toX = (tempC: number): string => toWidth(tempC - trackRange.lowC + BAR_MARGIN_C);
   const shape = { y: (MARKER_SIZE - BAR_HEIGHT) / 2, height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
   return (
-    <Svg width="100%" height={MARKER_SIZE} aria-hidden>
+    <Svg width="100%" height={MARKER_SIZE} style={StyleSheet.absoluteFill} aria-hidden>
       <Defs>
         <LinearGradient
           id={gradientId}
@@ -45,12 +38,8 @@ function Bar({ range, trackRange, markerC }: TemperatureRangeBarProps): ReactNod
           x1={toX(GRADIENT_RANGE.lowC)}
           x2={toX(GRADIENT_RANGE.highC)}
         >
-          {GRADIENT_COLORS.map((color, index) => (
-            <Stop
-              key={color}
-              offset={index / (GRADIENT_COLORS.length - 1)}
-              stopColor={palette[color]}
-            />
+          {palette.temperatureScale.map((color, index, colors) => (
+            <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
           ))}
         </LinearGradient>
       </Defs>
@@ -97,6 +86,6 @@ export function TemperatureRangeBar(props: TemperatureRangeBarProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  bar: { flex: 1, marginLeft: SPACING.xs },
+  bar: { flex: 1, height: MARKER_SIZE, marginLeft: SPACING.xs },
   label: { textAlign: 'right' },
 });

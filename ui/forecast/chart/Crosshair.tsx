@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ForecastHour } from '../../../core/forecast/forecast';
-import { createCrosshair } from '../../../core/meteogram/crosshair';
+import type { ChartContext } from '../../../core/meteogram/chartContext';
+import { createCrosshair, type CrosshairGeometry } from '../../../core/meteogram/crosshair';
 import type { MeteogramGeometry } from '../../../core/meteogram/meteogram';
 import { RADIUS, usePalette } from '../../../theme';
 import { Text } from '../../components/Text';
 
 const LINE_WIDTH = 1.5;
-const MARKER_SIZE = 13;
+const MARKER_SIZE = 12;
+const BADGE_HEIGHT = 18;
 
 function Marker({ x, y, color }: { x: number; y: number; color: string }): ReactNode {
   const palette = usePalette();
@@ -21,38 +23,52 @@ function Marker({ x, y, color }: { x: number; y: number; color: string }): React
   );
 }
 
-interface CrosshairProps {
-  geometry: MeteogramGeometry;
-  hour: ForecastHour;
+interface CrosshairPartProps {
+  context: ChartContext;
+  crosshair: CrosshairGeometry;
 }
 
-export function Crosshair({ geometry, hour }: CrosshairProps): ReactNode {
+function CrosshairLine({
+  context: { lanes },
+  crosshair: { period },
+}: CrosshairPartProps): ReactNode {
   const palette = usePalette();
-  const { lanes, axisFontSize } = geometry.context;
-  const { period, temperatureY, windY, badge } = createCrosshair(geometry, hour);
   const column = {
     left: period.x,
-    top: lanes.days.bottom,
-    height: lanes.wind.bottom - lanes.days.bottom,
+    top: lanes.symbols.bottom,
     backgroundColor: palette.textPrimary,
   };
-  const badgeBox = { left: badge.x, width: badge.width, height: lanes.days.height };
+  const periodSize = { width: period.width, height: lanes.wind.bottom - column.top };
   return (
     <>
-      <View style={[styles.period, column, { width: period.width }]} />
+      <View style={[styles.period, column, periodSize]} />
       <View testID="crosshair" style={[styles.line, column]} />
+    </>
+  );
+}
+
+function CrosshairMarkers({ context, crosshair }: CrosshairPartProps): ReactNode {
+  const palette = usePalette();
+  const { period, temperatureY, isFreezing, windY, badge } = crosshair;
+  return (
+    <>
       <Marker
         x={period.x}
         y={temperatureY}
-        color={hour.tempC < 0 ? palette.temperatureLow : palette.temperatureLine}
+        color={isFreezing ? palette.temperatureLow : palette.temperatureLine}
       />
       <Marker x={period.x} y={windY} color={palette.textPrimary} />
-      <View style={[styles.badge, badgeBox, { backgroundColor: palette.textPrimary }]}>
+      <View
+        style={[
+          styles.badge,
+          { left: badge.x, width: badge.width, backgroundColor: palette.textPrimary },
+        ]}
+      >
         <Text
           weight="bold"
           color="surface"
           allowFontScaling={false}
-          style={{ fontSize: axisFontSize, lineHeight: lanes.days.height }}
+          style={{ fontSize: context.axisFontSize, lineHeight: BADGE_HEIGHT * context.textScale }}
         >
           {badge.text}
         </Text>
@@ -61,9 +77,32 @@ export function Crosshair({ geometry, hour }: CrosshairProps): ReactNode {
   );
 }
 
+interface CrosshairProps {
+  geometry: MeteogramGeometry;
+  hour: ForecastHour | undefined;
+  /** The chart. The line passes behind it, so that it strikes through no label. */
+  children: ReactNode;
+}
+
+export function Crosshair({ geometry, hour, children }: CrosshairProps): ReactNode {
+  const crosshair = hour && createCrosshair(geometry, hour);
+  return (
+    <>
+      {crosshair && <CrosshairLine context={geometry.context} crosshair={crosshair} />}
+      {children}
+      {crosshair && <CrosshairMarkers context={geometry.context} crosshair={crosshair} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   period: { position: 'absolute', opacity: 0.09 },
-  line: { position: 'absolute', width: LINE_WIDTH, marginLeft: -LINE_WIDTH / 2 },
+  line: {
+    position: 'absolute',
+    bottom: BADGE_HEIGHT / 2,
+    width: LINE_WIDTH,
+    marginLeft: -LINE_WIDTH / 2,
+  },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,
@@ -72,5 +111,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },
-  badge: { position: 'absolute', alignItems: 'center', borderRadius: RADIUS.pill },
+  badge: { position: 'absolute', bottom: 0, alignItems: 'center', borderRadius: RADIUS.pill },
 });

@@ -7,7 +7,7 @@ import { useHourSelectionStore } from '../../../state/forecast/hourSelection';
 import { useFormatter, useRules, useSettings } from '../../../state/hooks';
 import { useServices } from '../../../state/RuntimeProvider';
 import { createChartGesture } from './chartGesture';
-import { SelectionOverlay } from './SelectionOverlay';
+import { ChartSelection } from './ChartSelection';
 import { StaticLayers } from './StaticLayers';
 
 interface MeteogramProps {
@@ -39,8 +39,9 @@ export function Meteogram({ overview, width, height }: MeteogramProps): ReactNod
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={StyleSheet.absoluteFill}>
-        <StaticLayers geometry={geometry} />
-        <SelectionOverlay overview={overview} geometry={geometry} />
+        <ChartSelection overview={overview} geometry={geometry}>
+          <StaticLayers geometry={geometry} />
+        </ChartSelection>
       </View>
     </GestureDetector>
   );

@@ -17,7 +17,7 @@ import { getTemperatureColor } from '../temperatureColor';
 import { ReadoutCell } from './ReadoutCell';
 
 /** Each fits its longest text, so that nothing shifts during a drag. */
-const CELL_WIDTHS = { time: 86, precipitation: 66, wind: 60, gust: 42, cloud: 48 };
+const CELL_WIDTHS = { time24: 68, time12: 86, precipitation: 66, wind: 60, gust: 42, cloud: 48 };
 
 /** Covers the time cell, so that the target is larger than its icon. */
 function ClearSelectionButton(): ReactNode {
@@ -39,7 +39,7 @@ function ClearSelectionButton(): ReactNode {
 export function Readout({ overview }: { overview: ForecastOverview }): ReactNode {
   const { place, currentHour } = overview;
   const formatter = useFormatter();
-  const { t, formatWeekdayTime } = formatter;
+  const { t, formatWeekdayTime, locale } = formatter;
   const rules = useRules(place.id);
   const isDragging = useStore(useHourSelectionStore(), (selection) => selection.isDragging);
   const selectedHour = useSelectedHour(overview);
@@ -52,7 +52,7 @@ export function Readout({ overview }: { overview: ForecastOverview }): ReactNode
   return (
     <View testID="readout" style={styles.readout}>
       <ReadoutCell
-        width={CELL_WIDTHS.time}
+        width={locale.uses24HourClock ? CELL_WIDTHS.time24 : CELL_WIDTHS.time12}
         label={selectedHour ? formatWeekdayTime(hour.time, place.timeZone) : t('calendar.now')}
         isLabelBold
         value={reading.temperature}
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   clearButton: {
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingRight: '28%',
+    paddingRight: SPACING.md,
     paddingBottom: 5,
   },
 });

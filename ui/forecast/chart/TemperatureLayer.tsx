@@ -3,17 +3,16 @@ import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { MeteogramGeometry } from '../../../core/meteogram/meteogram';
 import { usePalette } from '../../../theme';
 
-const AREA_OPACITY = 0.24;
-
 interface FadingAreaProps {
   path: string;
   color: string;
+  opacity: number;
   top: number;
   bottom: number;
 }
 
 /** Fills only the part of `path` from `top` to `bottom`, fading downwards. */
-function FadingArea({ path, color, top, bottom }: FadingAreaProps): ReactNode {
+function FadingArea({ path, color, opacity, top, bottom }: FadingAreaProps): ReactNode {
   const gradientId = useId();
   if (top >= bottom) return null;
   return (
@@ -28,7 +27,7 @@ function FadingArea({ path, color, top, bottom }: FadingAreaProps): ReactNode {
           y2={bottom}
         >
           <Stop offset={0} stopColor={color} stopOpacity={0} />
-          <Stop offset={0.005} stopColor={color} stopOpacity={AREA_OPACITY} />
+          <Stop offset={0.005} stopColor={color} stopOpacity={opacity} />
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
@@ -43,8 +42,20 @@ export function TemperatureArea({ geometry }: { geometry: MeteogramGeometry }): 
   const { top, bottom } = geometry.context.lanes.temperature;
   return (
     <>
-      <FadingArea path={areaPath} color={palette.temperatureLine} top={top} bottom={freezingY} />
-      <FadingArea path={areaPath} color={palette.temperatureLow} top={freezingY} bottom={bottom} />
+      <FadingArea
+        path={areaPath}
+        color={palette.temperatureLine}
+        opacity={0.24}
+        top={top}
+        bottom={freezingY}
+      />
+      <FadingArea
+        path={areaPath}
+        color={palette.temperatureLow}
+        opacity={0.12}
+        top={freezingY}
+        bottom={bottom}
+      />
     </>
   );
 }

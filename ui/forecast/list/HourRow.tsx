@@ -31,7 +31,7 @@ function TimeCell({ hour, timeZone, density }: HourRowProps): ReactNode {
     : (['label', 'caption'] as const);
   return (
     <View style={[columnStyles.time, styles.timeCell]}>
-      <View>
+      <View style={locale.uses24HourClock ? styles.time24 : styles.time12}>
         <Text variant={isCompact ? compactVariant : regularVariant} weight="semibold" isTabular>
           {formatTime(hour.time, timeZone)}
         </Text>
@@ -120,7 +120,9 @@ export const HourRow = memo(function HourRow(props: HourRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs },
-  timeCell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  timeCell: { flexDirection: 'row', alignItems: 'center' },
+  time24: { minWidth: '56%' },
+  time12: { minWidth: '70%' },
   windCell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
   windSpeed: { minWidth: 19, textAlign: 'right' },
   gust: { minWidth: 24, textAlign: 'right' },

@@ -8,13 +8,14 @@ import { Crosshair } from './Crosshair';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface SelectionOverlayProps {
+interface ChartSelectionProps {
   overview: ForecastOverview;
   geometry: MeteogramGeometry;
+  children: ReactNode;
 }
 
-/** Shows the crosshair, and is the chart's element for screen readers. */
-export function SelectionOverlay({ overview, geometry }: SelectionOverlayProps): ReactNode {
+/** Marks the selected hour on the chart in `children`, and lets screen readers change it. */
+export function ChartSelection({ overview, geometry, children }: ChartSelectionProps): ReactNode {
   const { formatter, visibleHours } = geometry.context;
   const selectionStore = useHourSelectionStore();
   const selectedHour = useSelectedHour(overview);
@@ -37,7 +38,9 @@ export function SelectionOverlay({ overview, geometry }: SelectionOverlayProps):
       onAccessibilityAction={selectAdjacentHour}
       style={StyleSheet.absoluteFill}
     >
-      {selectedHour && <Crosshair geometry={geometry} hour={selectedHour} />}
+      <Crosshair geometry={geometry} hour={selectedHour}>
+        {children}
+      </Crosshair>
     </View>
   );
 }
