@@ -11,7 +11,7 @@ const PREVIEW_DAY_COUNT = 7;
 const RADAR_SECTION_MS = 30 * MINUTE_MS;
 
 /** A labelled part of the time axis: a day, or half an hour of radar. */
-interface PreviewSection {
+export interface PreviewSection {
   start: Timestamp;
   end: Timestamp;
   label: string;
@@ -42,7 +42,7 @@ function getDaySections({ place, now, formatter }: AlertContext): PreviewSection
       index === 0 ? floorToInterval(now, HOUR_MS) : getDayStart(today + index, place.timeZone);
     const label =
       index === 0
-        ? formatter.t('calendar.today')
+        ? formatter.t('calendar.now')
         : formatter.formatShortWeekday(start, place.timeZone);
     return { start, end: getDayStart(today + index + 1, place.timeZone), label };
   });
@@ -101,15 +101,14 @@ export function getThresholdOutlook(
   if (evaluation.status === 'unknown') return { text: t('alerts.preview.unavailable') };
 
   const value = formatReading(condition, evaluation, context.formatter);
-  const peak = t(condition.type === 'frost' ? 'alerts.preview.downTo' : 'alerts.preview.upTo', {
-    value,
-  });
+  const isFrost = condition.type === 'frost';
   if (evaluation.status === 'clear') {
-    const isRadar = condition.type === 'rainSoon';
+    if (condition.type === 'rainSoon') return { text: t('alerts.preview.clearRadar') };
     return {
-      text: isRadar ? t('alerts.preview.clearRadar') : t('alerts.preview.clearForecast', { peak }),
+      text: t(isFrost ? 'alerts.preview.clearLowest' : 'alerts.preview.clearHighest', { value }),
     };
   }
+  const peak = t(isFrost ? 'alerts.preview.downTo' : 'alerts.preview.upTo', { value });
   const when = formatMoment(evaluation.triggeredFor, context);
   const hasStarted = evaluation.triggeredFor <= context.now;
   return {

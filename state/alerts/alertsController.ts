@@ -1,4 +1,3 @@
-import type { NotificationPermission } from '../../core/services/push';
 import type { BaseRuntime } from '../baseRuntime';
 import { startChannelUpdates } from '../push/notificationChannels';
 import { trackPushAccess, type PushAccessStore } from '../push/pushAccess';
@@ -11,8 +10,8 @@ export interface AlertsController extends Pick<RegistrationSync, 'syncState' | '
   pushAccess: PushAccessStore;
   /** Brings the server and the live activities in line with the rules. Never rejects. */
   syncRegistration(): Promise<void>;
-  /** Shows the system's prompt, if the system still allows one. */
-  requestNotificationPermission(): Promise<NotificationPermission>;
+  /** Shows the system's prompt, if the system still allows one. Never rejects. */
+  requestNotificationPermission(): Promise<void>;
   /** Deletes all rules, notifications and live activities. Does not wait for the server. */
   deleteRegistration(): Promise<void>;
 }

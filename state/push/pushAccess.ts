@@ -16,7 +16,7 @@ export type PushAccessStore = StoreApi<PushAccess>;
 
 interface PushAccessTracker {
   pushAccess: PushAccessStore;
-  requestPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<void>;
 }
 
 /** Reads the permission and the token on launch, on a return to the foreground and on reconnect. */
@@ -45,11 +45,13 @@ export function trackPushAccess({ services, session }: BaseRuntime): PushAccessT
     }
   }
 
-  async function requestPermission(): Promise<NotificationPermission> {
-    const permission = await notifications.requestPermission();
-    setPermission(permission);
+  async function requestPermission(): Promise<void> {
+    try {
+      setPermission(await notifications.requestPermission());
+    } catch (error) {
+      logger.warn(`requesting the notification permission failed: ${String(error)}`);
+    }
     void refreshAccess();
-    return permission;
   }
 
   push.onTokenChange(setToken);

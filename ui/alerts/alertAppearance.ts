@@ -18,3 +18,8 @@ export const DELIVERY_ISSUE_ICONS: Record<DeliveryIssue, Icon> = {
   notificationsOff: BellSlashIcon,
   notSynced: CloudSlashIcon,
 };
+
+/** The colour of a threshold line and of the weather beyond it. */
+export function getThresholdColor(type: AlertType): ColorToken {
+  return type === 'frost' ? 'temperatureLow' : 'danger';
+}

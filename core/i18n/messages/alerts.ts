@@ -18,7 +18,6 @@ export const alertsMessages = defineMessages({
     },
     estimated: '{{value}} (estimated)',
     now: 'now',
-    minutes: '{{count}}\u00a0min',
     status: {
       downTo: 'Down to {{value}}, {{time}}',
       upTo: 'Up to {{value}}, {{time}}',
@@ -79,8 +78,7 @@ export const alertsMessages = defineMessages({
       turnOffConfirm: 'Turn off',
       alerts: 'Alerts',
       emptyTitle: 'No alerts yet',
-      emptyMessage:
-        'Choose what to watch for. Nieselo tells you once, in good time, even while it is closed.',
+      emptyMessage: 'Set your own thresholds. Nieselo warns you in time, even while it is closed.',
       add: 'Add alert',
       delete: 'Delete place',
       deleteTitle: 'Delete {{place}}?',
@@ -110,7 +108,7 @@ export const alertsMessages = defineMessages({
         wrongUnit: 'Enter the value in {{unit}}.',
         tooPrecise: 'Round to the nearest {{resolution}}.',
       },
-      leadTime: 'Lead time',
+      leadTime: 'Lead time in minutes',
       delivery: 'Delivery',
       deliveryName: { notification: 'Notification', liveActivity: 'Lock screen countdown' },
       forecastDelivery: {
@@ -142,7 +140,8 @@ export const alertsMessages = defineMessages({
       upTo: 'up to {{value}}',
       reachedNow: 'Reached {{when}}, {{peak}}.',
       reachedLater: 'Next reached {{when}}, {{peak}}.',
-      clearForecast: 'Not reached in the next 7 days: {{peak}}.',
+      clearLowest: 'Not reached within 7 days. Lowest: {{value}}.',
+      clearHighest: 'Not reached within 7 days. Highest: {{value}}.',
       clearRadar: 'Not reached in the next two hours.',
       unavailable: 'No current weather data for a preview. You can still save this alert.',
     },
@@ -170,7 +169,6 @@ export const alertsMessages = defineMessages({
     },
     estimated: '{{value}} (geschätzt)',
     now: 'jetzt',
-    minutes: '{{count}}\u00a0Min.',
     status: {
       downTo: 'Bis {{value}}, {{time}}',
       upTo: 'Bis {{value}}, {{time}}',
@@ -236,7 +234,7 @@ export const alertsMessages = defineMessages({
       alerts: 'Warnungen',
       emptyTitle: 'Noch keine Warnungen',
       emptyMessage:
-        'Wähle, worauf Nieselo achten soll. Du erfährst es einmal und rechtzeitig, auch bei geschlossener App.',
+        'Lege eigene Grenzwerte fest. Nieselo warnt dich rechtzeitig, auch bei geschlossener App.',
       add: 'Warnung hinzufügen',
       delete: 'Ort löschen',
       deleteTitle: '{{place}} löschen?',
@@ -266,7 +264,7 @@ export const alertsMessages = defineMessages({
         wrongUnit: 'Gib den Wert in {{unit}} ein.',
         tooPrecise: 'Runde auf {{resolution}} genau.',
       },
-      leadTime: 'Vorlaufzeit',
+      leadTime: 'Vorlaufzeit in Minuten',
       delivery: 'Zustellung',
       deliveryName: { notification: 'Mitteilung', liveActivity: 'Countdown im Sperrbildschirm' },
       forecastDelivery: {
@@ -298,7 +296,8 @@ export const alertsMessages = defineMessages({
       upTo: 'bis zu {{value}}',
       reachedNow: 'Ist {{when}} erreicht, {{peak}}.',
       reachedLater: 'Wird {{when}} erreicht, {{peak}}.',
-      clearForecast: 'Wird in den nächsten 7 Tagen nicht erreicht: {{peak}}.',
+      clearLowest: 'In den nächsten 7 Tagen nicht erreicht. Tiefstwert: {{value}}.',
+      clearHighest: 'In den nächsten 7 Tagen nicht erreicht. Höchstwert: {{value}}.',
       clearRadar: 'Wird in den nächsten zwei Stunden nicht erreicht.',
       unavailable:
         'Für eine Vorschau fehlen aktuelle Wetterdaten. Du kannst die Warnung trotzdem speichern.',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatAlertType } from '../../../core/alerts/alertText';
 import { ALERT_TYPES, type AlertType } from '../../../core/alerts/rule';
 import { useFormatter } from '../../../state/hooks';
@@ -8,9 +8,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, usePalette } from '../../../theme';
 import { ALERT_TYPE_ICONS } from '../../components/alertTypeIcons';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../components/useLayout';
 
-/** In a narrower window, a fifth of the row is less than the longest label. */
+/** Below this width at font scale 1, the longest label needs more than a fifth of the row. */
 const EQUAL_TILES_MIN_WINDOW_WIDTH = 390;
 
 interface AlertTypePickerProps {
@@ -22,7 +21,8 @@ export function AlertTypePicker({ value, onChange }: AlertTypePickerProps): Reac
   const palette = usePalette();
   const formatter = useFormatter();
   const { haptics } = useServices();
-  const isNarrow = useLayout().width < EQUAL_TILES_MIN_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < EQUAL_TILES_MIN_WINDOW_WIDTH;
 
   function renderTile(type: AlertType): ReactNode {
     const TypeIcon = ALERT_TYPE_ICONS[type];
@@ -34,7 +34,7 @@ export function AlertTypePicker({ value, onChange }: AlertTypePickerProps): Reac
         key={type}
         role="radio"
         aria-checked={isSelected}
-        style={[styles.tile, isNarrow && styles.narrowTile, { backgroundColor }]}
+        style={[styles.tile, isNarrow ? styles.narrowTile : styles.equalTile, { backgroundColor }]}
         onPress={() => {
           haptics.playSelection();
           onChange(type);
@@ -64,13 +64,12 @@ const styles = StyleSheet.create({
   narrowTiles: { gap: 3 },
   tile: {
     flexGrow: 1,
-    minWidth: 60,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     borderCurve: 'continuous',
   },
-  narrowTile: { minWidth: MIN_TOUCH_SIZE },
+  equalTile: { flexBasis: 0 },
+  narrowTile: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
 });

@@ -15,10 +15,7 @@ interface LeadTimePickerProps {
 export function LeadTimePicker({ leadMinutes, onChange }: LeadTimePickerProps): ReactNode {
   const { t } = useFormatter();
   const label = t('alerts.editor.leadTime');
-  const segments = LEAD_MINUTE_OPTIONS.map((count) => ({
-    value: count,
-    label: t('alerts.minutes', { count }),
-  }));
+  const segments = LEAD_MINUTE_OPTIONS.map((value) => ({ value, label: String(value) }));
   return (
     <View style={styles.picker}>
       <SectionLabel>{label}</SectionLabel>

@@ -4,6 +4,7 @@ import type { ResolvedDraft, RuleDraft } from '../../../core/alerts/ruleDraft';
 import type { Place } from '../../../core/places/place';
 import { SPACING } from '../../../theme';
 import { Card } from '../../components/Card';
+import { useLayout } from '../../components/useLayout';
 import { DeliveryPicker } from './DeliveryPicker';
 import { LeadTimePicker } from './LeadTimePicker';
 import { ThresholdField } from './ThresholdField';
@@ -18,9 +19,10 @@ interface RuleFieldsProps {
 
 export function RuleFields({ place, draft, resolvedDraft, onChange }: RuleFieldsProps): ReactNode {
   const { type, thresholdTexts } = draft;
+  const { hasLargeText } = useLayout();
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !hasLargeText && styles.limitedCard]}>
         <ThresholdField
           type={type}
           resolvedDraft={resolvedDraft}
@@ -44,4 +46,7 @@ export function RuleFields({ place, draft, resolvedDraft, onChange }: RuleFields
 }
 
 // The chart in the card takes the height that the screen has left, up to a limit on tablets.
-const styles = StyleSheet.create({ card: { flexGrow: 1, maxHeight: 560, gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.sm },
+  limitedCard: { maxHeight: 480 },
+});

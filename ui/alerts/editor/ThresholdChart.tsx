@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
-import { getLastWindowTime } from '../../../core/alerts/evaluateRule';
+import { Line, Svg } from 'react-native-svg';
 import type { RuleCondition } from '../../../core/alerts/rule';
 import type { RuleSample } from '../../../core/alerts/samples';
 import {
   createThresholdChartLayout,
-  getSampleMidpoint,
   type ThresholdChartLayout,
 } from '../../../core/alerts/thresholdChart';
-import type { ThresholdPreview } from '../../../core/alerts/thresholdPreview';
-import { RADAR_STEP_MS } from '../../../core/radar/nowcast';
-import { SPACING, usePalette } from '../../../theme';
+import type { PreviewSection, ThresholdPreview } from '../../../core/alerts/thresholdPreview';
+import { usePalette } from '../../../theme';
 import { Text } from '../../components/Text';
 import { useMeasuredSize } from '../../components/useMeasuredSize';
+import { getThresholdColor } from '../alertAppearance';
 import { ThresholdBars } from './ThresholdBars';
 import { ThresholdCurve } from './ThresholdCurve';
 
 const AXIS_HEIGHT = 22;
-const MIN_LABEL_WIDTH = 34;
+/** The rest of today has no label once it is narrower than this. */
+const MIN_LABEL_WIDTH = 30;
 
 interface ThresholdChartProps {
   preview: ThresholdPreview;
@@ -33,55 +32,35 @@ function Plot({
   peak,
   layout,
 }: ThresholdChartProps & { layout: ThresholdChartLayout }): ReactNode {
-  const { type, samples, sections } = preview;
+  const { type, sections } = preview;
   const { toX, toY, width, height } = layout;
   const palette = usePalette();
-  const hasBars = type === 'rainSoon' || type === 'heavyRain';
-  const curveColor = type === 'wind' ? palette.textPrimary : palette.temperatureLine;
   return (
     <Svg width={width} height={height}>
-      {condition?.type === 'rainSoon' && (
-        <Rect
-          width={toX(getLastWindowTime(condition, preview.start) + RADAR_STEP_MS)}
-          height={height}
-          fill={palette.primarySoft}
-          fillOpacity={0.7}
-        />
-      )}
       {sections.slice(1).map(({ start }) => (
         <Line key={start} x1={toX(start)} x2={toX(start)} y2={height} stroke={palette.hairline} />
       ))}
       <Line x2={width} y1={height} y2={height} stroke={palette.outline} strokeWidth={2} />
-      {hasBars ? (
-        <ThresholdBars layout={layout} samples={samples} condition={condition} />
+      {type === 'rainSoon' ? (
+        <ThresholdBars layout={layout} preview={preview} condition={condition} />
       ) : (
-        <ThresholdCurve layout={layout} condition={condition} color={curveColor} />
+        <ThresholdCurve layout={layout} type={type} threshold={condition?.threshold} peak={peak} />
       )}
       {condition && (
         <Line
           x2={width}
           y1={toY(condition.threshold)}
           y2={toY(condition.threshold)}
-          stroke={palette.danger}
+          stroke={palette[getThresholdColor(type)]}
           strokeWidth={1.5}
           strokeDasharray="4 4"
-        />
-      )}
-      {peak && !hasBars && (
-        <Circle
-          cx={toX(getSampleMidpoint(peak))}
-          cy={toY(peak.value)}
-          r={4.5}
-          fill={palette.danger}
-          stroke={palette.surface}
-          strokeWidth={2}
         />
       )}
     </Svg>
   );
 }
 
-/** Hidden from screen readers, because the sentence below it says the same. */
+/** Fills its parent. Hidden from screen readers, because the sentence below it says the same. */
 export function ThresholdChart(props: ThresholdChartProps): ReactNode {
   const { preview, condition } = props;
   const { width, height, onLayout } = useMeasuredSize();
@@ -90,15 +69,16 @@ export function ThresholdChart(props: ThresholdChartProps): ReactNode {
     height: height - AXIS_HEIGHT,
   });
 
-  function renderLabel({ start, end, label }: ThresholdPreview['sections'][number]): ReactNode {
+  function renderLabel({ start, end, label }: PreviewSection, index: number): ReactNode {
     const span = { left: layout.toX(start), width: layout.toX(end) - layout.toX(start) };
     if (span.width < MIN_LABEL_WIDTH) return null;
+    const isWholeDay = preview.type !== 'rainSoon' && index > 0;
     return (
       <Text
         key={start}
         variant="caption"
         color="textSecondary"
-        isCentered={preview.type !== 'rainSoon'}
+        isCentered={isWholeDay}
         numberOfLines={1}
         allowFontScaling={false}
         style={[styles.label, span]}
@@ -116,4 +96,4 @@ export function ThresholdChart(props: ThresholdChartProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute', bottom: SPACING.xs / 2 } });
+const styles = StyleSheet.create({ label: { position: 'absolute', bottom: 2 } });

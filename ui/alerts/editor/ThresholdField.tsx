@@ -88,5 +88,13 @@ export function ThresholdField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', columnGap: '3%', marginTop: SPACING.xs },
+  controls: {
+    width: '100%',
+    maxWidth: 380,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: '3%',
+    marginTop: SPACING.xs,
+  },
 });

@@ -18,7 +18,8 @@ const MAX_TEXT_LENGTH = 24;
 /** Longer text is set smaller, so that "0.004" fits between the steppers at 320 pt. */
 function getFontSize(text: string): number {
   if (text.length <= 3) return 48;
-  if (text.length <= 5) return 34;
+  if (text.length === 4) return 38;
+  if (text.length === 5) return 29;
   return 22;
 }
 
