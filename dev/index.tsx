@@ -11,6 +11,7 @@ import { createBlobFrameStore } from './map/blobFrameStore';
 import { DevPanel } from './panel/DevPanel';
 import { createFakeServices } from './services/createFakeServices';
 import { createEnvironment } from './services/environment';
+import './preview.css';
 
 const DEV_SERVER_PORT = 3000;
 const isBrowser = Platform.OS === 'web';
