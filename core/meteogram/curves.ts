@@ -10,6 +10,8 @@ export interface SeriesPoint {
 
 export type ValueScale = (value: number) => number;
 
+const MIN_WEEK_POINT_DISTANCE = 8;
+
 /** Linear between the points of `series`, and constant beyond its ends. */
 export function interpolateValue(series: readonly SeriesPoint[], x: number): number {
   const nextIndex = series.findIndex((point) => point.x >= x);
@@ -41,15 +43,36 @@ export function clipToPlot(context: ChartContext, series: readonly SeriesPoint[]
   return sliceSeries(series, 0, Math.min(context.toX(forecastEnd), context.plotWidth));
 }
 
+/**
+ * Hourly values are too dense for a legible curve across a week. Keeps both ends and `keyPoints`,
+ * then the highest of the other points that lie far enough apart.
+ */
+export function simplifySeries(
+  { range }: ChartContext,
+  series: SeriesPoint[],
+  keyPoints: readonly SeriesPoint[],
+): SeriesPoint[] {
+  if (range !== '7d') return series;
+  const retainedXs = [...series.slice(0, 1), ...series.slice(-1), ...keyPoints].map(({ x }) => x);
+  for (const { x } of [...series].sort((left, right) => right.value - left.value)) {
+    if (retainedXs.every((other) => Math.abs(other - x) >= MIN_WEEK_POINT_DISTANCE))
+      retainedXs.push(x);
+  }
+  return series.filter(({ x }) => retainedXs.includes(x));
+}
+
+/** The curve of one quantity across the plot. It always reaches the highest value. */
 export function createSeries(
   context: ChartContext,
   getValue: (hour: ForecastHour) => number,
 ): SeriesPoint[] {
-  const series = context.hours.map((hour) => ({
+  const points = context.hours.map((hour) => ({
     x: context.toX(hour.time),
     value: getValue(hour),
   }));
-  return clipToPlot(context, series);
+  const series = clipToPlot(context, points);
+  const peak = series.reduce((highest, point) => (point.value > highest.value ? point : highest));
+  return simplifySeries(context, series, [peak]);
 }
 
 export function getValues(series: readonly SeriesPoint[]): number[] {

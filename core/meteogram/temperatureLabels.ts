@@ -11,56 +11,29 @@ const LABEL_STYLES = {
 const CURVE_DISTANCE = 5.5;
 /** The room that a label needs above or below the curve, at a text scale of 1. */
 export const TEMPERATURE_LABEL_HEIGHT = 22;
-/** An extreme is unsurpassed this long before and after, which leaves one high and low a day. */
-const EXTREME_RADIUS_HOURS = 9;
-
-type LabelKind = keyof typeof LABEL_STYLES;
 
 interface LabeledPoint extends SeriesPoint {
-  kind: LabelKind;
+  kind: keyof typeof LABEL_STYLES;
 }
 
-/** The local extremes of one kind, the most pronounced first. Of equal values the earliest counts. */
-function findExtremes(
+/** The shortest range has room for a value every two hours between the extremes. */
+function selectIntermediatePoints(
+  { hourWidth, range }: ChartContext,
   series: readonly SeriesPoint[],
-  kind: 'high' | 'low',
-  radius: number,
+  extremes: readonly SeriesPoint[],
 ): LabeledPoint[] {
-  const sign = kind === 'high' ? 1 : -1;
-  const rankedPoints = [...series].sort(
-    (left, right) => sign * (right.value - left.value) || left.x - right.x,
-  );
-  return rankedPoints
-    .filter((point) => rankedPoints.find(({ x }) => Math.abs(x - point.x) <= radius) === point)
-    .filter((point, rank) => rank === 0 || point !== series.at(-1))
-    .map((point) => ({ ...point, kind }));
-}
-
-/** In the order of their priority. */
-function selectLabeledPoints(
-  { hourWidth, plotWidth, range }: ChartContext,
-  series: readonly SeriesPoint[],
-): LabeledPoint[] {
-  const radius = Math.min(EXTREME_RADIUS_HOURS * hourWidth, plotWidth / 3);
-  const highs = findExtremes(series, 'high', radius);
-  // On a flat stretch the same point is both.
-  const lows = findExtremes(series, 'low', radius).filter((low) =>
-    highs.every((high) => high.x !== low.x),
-  );
-  const extremes = [...highs, ...lows];
-  if (range !== '12h') return extremes;
-
-  const intermediates = series
+  if (range !== '12h') return [];
+  return series
     .filter((_, index) => index % 2 === 0)
     .filter((point) => extremes.every(({ x }) => Math.abs(x - point.x) > 1.5 * hourWidth))
-    .map((point) => ({ ...point, kind: 'intermediate' as const }));
-  return [...extremes, ...intermediates];
+    .map((point) => ({ ...point, kind: 'intermediate' }));
 }
 
 /** Labels that stay inside the plot and clear of the curve and of each other. */
 export function createTemperatureLabels(
   context: ChartContext,
   series: readonly SeriesPoint[],
+  extremes: readonly LabeledPoint[],
   toY: ValueScale,
 ): ChartLabel[] {
   function createLabel({ kind, ...point }: LabeledPoint): ChartLabel {
@@ -77,5 +50,6 @@ export function createTemperatureLabels(
     return { ...LABEL_STYLES[kind], text, x, centerY, anchor: 'middle', fontSize };
   }
 
-  return removeOverlappingLabels(selectLabeledPoints(context, series).map(createLabel));
+  const points = [...extremes, ...selectIntermediatePoints(context, series, extremes)];
+  return removeOverlappingLabels(points.map(createLabel));
 }

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { getTemperatureSeries } from '../forecast/temperatureSeries';
+import type { ChartRange } from '../settings/settings';
 import type { ChartContext } from './chartContext';
 import {
   clipToPlot,
@@ -7,14 +8,16 @@ import {
   createLinePath,
   getValues,
   interpolateValue,
+  simplifySeries,
   type ValueScale,
 } from './curves';
 import type { ChartColor, ChartLabel } from './labels';
+import { findTemperatureExtremes } from './temperatureExtremes';
 import { createTemperatureLabels, TEMPERATURE_LABEL_HEIGHT } from './temperatureLabels';
 import { createThresholdLabel, selectThresholds } from './valueAxis';
 
-/** Keeps a change of one degree from filling the lane. */
-const MIN_DOMAIN_SPAN_C = 6;
+/** Keeps a small change from filling the lane, and a week of days from looking like spikes. */
+const MIN_DOMAIN_SPANS_C: Record<ChartRange, number> = { '12h': 6, '48h': 10, '7d': 15 };
 const MAX_THRESHOLD_DISTANCE_C = 3;
 /** The part of the lane that the curve and its labels leave to light precipitation. */
 const PRECIPITATION_FRACTION = 0.1;
@@ -44,10 +47,13 @@ function selectNearThresholds(
   ).filter(({ tempC }) => tempC >= minC && tempC <= maxC);
 }
 
-function createScale({ lanes, textScale }: ChartContext, valuesC: readonly number[]): ValueScale {
+function createScale(
+  { lanes, range, textScale }: ChartContext,
+  valuesC: readonly number[],
+): ValueScale {
   const minC = Math.min(...valuesC);
   const maxC = Math.max(...valuesC);
-  const paddingC = Math.max(0, MIN_DOMAIN_SPAN_C - (maxC - minC)) / 2;
+  const paddingC = Math.max(0, MIN_DOMAIN_SPANS_C[range] - (maxC - minC)) / 2;
   const { top, bottom, height } = lanes.temperature;
   const labelHeight = TEMPERATURE_LABEL_HEIGHT * textScale;
   return scaleLinear(
@@ -57,13 +63,13 @@ function createScale({ lanes, textScale }: ChartContext, valuesC: readonly numbe
 }
 
 export function createTemperatureLayer(context: ChartContext): TemperatureLayer {
-  const series = clipToPlot(
+  const samples = getTemperatureSeries(context.hours);
+  const points = clipToPlot(
     context,
-    getTemperatureSeries(context.hours).map(({ time, tempC }) => ({
-      x: context.toX(time),
-      value: tempC,
-    })),
+    samples.map(({ time, tempC }) => ({ x: context.toX(time), value: tempC })),
   );
+  const extremes = findTemperatureExtremes(context, points);
+  const series = simplifySeries(context, points, extremes);
   const { top, bottom } = context.lanes.temperature;
   const valuesC = getValues(series);
   const thresholds = selectNearThresholds(context, valuesC);
@@ -72,7 +78,7 @@ export function createTemperatureLayer(context: ChartContext): TemperatureLayer 
     linePath: createLinePath(series, toY),
     areaPath: createAreaPath(series, toY, () => bottom),
     freezingY: Math.min(...valuesC) < 0 ? Math.max(top, toY(0)) : bottom,
-    labels: createTemperatureLabels(context, series, toY),
+    labels: createTemperatureLabels(context, series, extremes, toY),
     thresholds: thresholds.map(({ tempC, color }) => {
       const text = context.formatter.formatDegrees(tempC);
       return createThresholdLabel(context, { text, centerY: toY(tempC), color });

@@ -6,8 +6,8 @@ import type { ValueScale } from './curves';
 import type { ChartColor, ChartLabel } from './labels';
 import type { Lane } from './lanes';
 
-const TICK_DISTANCE = 26;
-const MIN_TICK_COUNT = 2;
+/** A hint to d3, which gives two or three round values above zero. */
+const TICK_COUNT = 2.85;
 
 type AxisLabelOptions = Pick<ChartLabel, 'text' | 'centerY' | 'color'>;
 
@@ -45,7 +45,7 @@ export function createValueAxis(
   { lane, maxValue, unit, color }: ValueAxisOptions,
 ): ValueAxis {
   const scale = scaleLinear([0, convertFromSi(maxValue, unit)], [lane.bottom, lane.top]);
-  const ticks = scale.ticks(Math.max(MIN_TICK_COUNT, lane.height / TICK_DISTANCE)).map((value) => {
+  const ticks = scale.ticks(TICK_COUNT).map((value) => {
     const text = value === 0 ? unit.symbol : formatTick(context, value);
     return createAxisLabel(context, { text, centerY: scale(value), color });
   });

@@ -9,14 +9,16 @@ import {
   interpolateValue,
   sliceSeries,
   type SeriesPoint,
+  type ValueScale,
 } from './curves';
-import type { ChartLabel } from './labels';
+import { estimateTextWidth, type ChartLabel } from './labels';
 import { createThresholdLabel, createValueAxis, selectThresholds } from './valueAxis';
 
 /** Keeps a light breeze from looking like a storm. */
 const MIN_FULL_SCALE_MS = 9;
 /** A threshold is near the data up to this multiple of the strongest gust. */
 const MAX_THRESHOLD_RATIO = 1.5;
+const NOTE_FONT_SIZE = 10;
 
 export interface WindLayer {
   linePath: string;
@@ -43,19 +45,21 @@ function sliceEstimatedParts(context: ChartContext, gusts: SeriesPoint[]): Serie
     });
 }
 
-function createEstimateNote({
-  formatter,
-  lanes,
-  plotWidth,
-  axisFontSize,
-}: ChartContext): ChartLabel {
+function createEstimatedGusts(
+  context: ChartContext,
+  gusts: SeriesPoint[],
+  toY: ValueScale,
+): WindLayer['estimatedGusts'] {
+  const parts = sliceEstimatedParts(context, gusts);
+  const firstPoint = parts[0]?.[0];
+  if (!firstPoint) return null;
+  const text = context.formatter.t('forecast.chart.estimatedGusts');
+  const fontSize = NOTE_FONT_SIZE * context.textScale;
+  const x = Math.min(firstPoint.x, context.plotWidth - estimateTextWidth(text, fontSize));
+  const centerY = context.lanes.windNote.center;
   return {
-    text: formatter.t('forecast.chart.estimatedGusts'),
-    x: plotWidth,
-    centerY: lanes.windNote.center,
-    anchor: 'end',
-    fontSize: axisFontSize - 1,
-    color: 'textSecondary',
+    path: parts.map((part) => createLinePath(part, toY)).join(''),
+    note: { text, x, centerY, anchor: 'start', fontSize, color: 'textSecondary' },
   };
 }
 
@@ -73,17 +77,12 @@ export function createWindLayer(context: ChartContext): WindLayer {
     unit: UNIT_DEFINITIONS[formatter.units.windUnit],
     color: 'textSecondary',
   });
-  const estimatedPath = sliceEstimatedParts(context, gusts)
-    .map((part) => createLinePath(part, toY))
-    .join('');
   return {
     linePath: createLinePath(winds, toY),
     gustBandPath: [gusts, winds]
       .map((series) => createAreaPath(series, toY, () => toY(0)))
       .join(''),
-    estimatedGusts: estimatedPath
-      ? { path: estimatedPath, note: createEstimateNote(context) }
-      : null,
+    estimatedGusts: createEstimatedGusts(context, gusts, toY),
     ticks,
     thresholds: thresholds.map((gustMs) => {
       const text = formatter.formatWindSpeed(gustMs).value;

@@ -10,6 +10,8 @@ import { Text } from '../components/Text';
 import { WeatherSymbol } from '../components/WeatherSymbol';
 import { useHomeLayout } from './useHomeLayout';
 
+/** A longer name is set smaller, so that it rarely needs a second line. */
+const MAX_TITLE_LENGTH = 12;
 /** No-break spaces and a word joiner keep the high and the low on one line. */
 const HIGH_LOW_SEPARATOR = '\u00a0/\u2060\u00a0';
 
@@ -56,12 +58,13 @@ interface ForecastHeaderProps {
 
 export function ForecastHeader({ place, overview }: ForecastHeaderProps): ReactNode {
   const formatter = useFormatter();
+  const name = formatPlaceName(place, formatter);
   const isInline = useHomeLayout().density !== 'stacked';
   return (
     <View style={[styles.header, isInline && styles.row]}>
       <View style={isInline && styles.inlineTexts}>
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {formatPlaceName(place, formatter)}
+        <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          {name}
         </Text>
         {overview && <ConditionLine overview={overview} />}
         <LocalTime timeZone={place.timeZone} />
@@ -81,6 +84,6 @@ export function ForecastHeader({ place, overview }: ForecastHeaderProps): ReactN
 const styles = StyleSheet.create({
   header: { minHeight: 58, paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  inlineTexts: { flex: 1 },
+  inlineTexts: { flex: 1, justifyContent: 'center' },
   current: { alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
+import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { DropSlashIcon } from 'phosphor-react-native/src/icons/DropSlash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -42,12 +43,17 @@ function RainPanel({ sentence, bars, timeZone }: RainPanelProps): ReactNode {
   );
 }
 
-function SentenceLine({ sentence, isWet }: { sentence: RainSentence; isWet: boolean }): ReactNode {
+function SentenceLine({
+  sentence,
+  icon: SentenceIcon,
+}: {
+  sentence: RainSentence;
+  icon: Icon;
+}): ReactNode {
   const palette = usePalette();
-  const SentenceIcon = isWet ? CloudRainIcon : DropSlashIcon;
   return (
     <Card style={styles.line}>
-      <SentenceIcon size={20} weight={isWet ? 'fill' : 'bold'} color={palette.primary} />
+      <SentenceIcon size={20} weight="bold" color={palette.primary} />
       <View style={styles.texts}>
         <Text weight="semibold" style={styles.lineText}>
           {sentence.text}
@@ -94,7 +100,7 @@ export function RainCard({ home }: { home: HomeState }): ReactNode {
           timeZone={place.timeZone}
         />
       ) : (
-        <SentenceLine sentence={sentence} isWet={isWet} />
+        <SentenceLine sentence={sentence} icon={isWet ? DropIcon : DropSlashIcon} />
       )}
     </Touchable>
   );
