@@ -1,14 +1,23 @@
 import { formatCondition } from '../forecast/condition';
-import { findHourAt, isForecastStale } from '../forecast/forecast';
+import { isForecastStale } from '../forecast/forecast';
+import { createForecastOverview, type ForecastOverview } from '../forecast/overview';
 import type { PlaceWeather } from '../forecast/placeWeather';
 import type { Formatter } from '../i18n/formatter';
 import { getRainOutlook } from '../radar/rainOutlook';
 import { formatRainSentence } from '../radar/rainSentence';
 import type { Timestamp } from '../time/duration';
+import type { Place } from './place';
+
+interface CurrentWeather {
+  temperature: string;
+  symbolCode: string;
+  condition: string;
+  today: { high: string; low: string } | undefined;
+}
 
 /** The weather of one place in a list row. A part is null while its data is missing. */
 export interface PlaceSummary {
-  current: { temperature: string; symbolCode: string; condition: string } | null;
+  current: CurrentWeather | null;
   /** The short rain sentence, or the age of a stale forecast. */
   sentence: string | null;
   /** The radar shows rain now or within the next two hours. */
@@ -16,21 +25,28 @@ export interface PlaceSummary {
   isStale: boolean;
 }
 
+function formatCurrentWeather(
+  { currentHour, today }: ForecastOverview,
+  formatter: Formatter,
+): CurrentWeather {
+  const { formatDegrees } = formatter;
+  return {
+    temperature: formatDegrees(currentHour.tempC),
+    symbolCode: currentHour.symbol,
+    condition: formatCondition(currentHour.symbol, formatter),
+    today: today && { high: formatDegrees(today.highC), low: formatDegrees(today.lowC) },
+  };
+}
+
 export function getPlaceSummary(
+  place: Place,
   weather: PlaceWeather,
-  timeZone: string,
   now: Timestamp,
   formatter: Formatter,
 ): PlaceSummary {
   const { forecast } = weather;
-  const hour = findHourAt(forecast?.hours ?? [], now);
-  const current = hour
-    ? {
-        temperature: formatter.formatDegrees(hour.tempC),
-        symbolCode: hour.symbol,
-        condition: formatCondition(hour.symbol, formatter),
-      }
-    : null;
+  const overview = forecast && createForecastOverview(place, forecast, now);
+  const current = overview && formatCurrentWeather(overview, formatter);
 
   if (forecast && isForecastStale(forecast, now)) {
     const sentence = formatter.formatDataAge(now - forecast.fetchedAt);
@@ -39,7 +55,7 @@ export function getPlaceSummary(
   const outlook = getRainOutlook(weather, now);
   return {
     current,
-    sentence: outlook && formatRainSentence(outlook, timeZone, formatter).shortText,
+    sentence: outlook && formatRainSentence(outlook, place.timeZone, formatter).shortText,
     isRainNear: outlook?.kind === 'starting' || outlook?.kind === 'raining',
     isStale: false,
   };

@@ -1,79 +1,57 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CARD_GAP, PAGE_MARGIN, SPACING } from '../../theme';
+import { CARD_GAP, PAGE_MARGIN, SPACING, WIDE_LAYOUT_MIN_WIDTH } from '../../theme';
 import { useLayout } from '../components/useLayout';
 
 interface OnboardingLayoutProps {
+  /** Grows into the height that `form` leaves. */
   introduction: ReactNode;
   form: ReactNode;
-  actions: ReactNode;
 }
 
-function ScrollingColumn({ children }: { children: ReactNode }): ReactNode {
+/** One column, or two in landscape. It fills a phone and is centred on a tablet. */
+export function OnboardingLayout({ introduction, form }: OnboardingLayoutProps): ReactNode {
+  const { width, height, isLandscape } = useLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isLargeWindow = Math.min(width, height) >= WIDE_LAYOUT_MIN_WIDTH;
+  const largeWindowStyle = isLandscape ? styles.largeLandscape : styles.largePortrait;
+  const partStyle = [styles.part, isLandscape && styles.column];
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
-      {children}
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ marginTop: top, marginRight: right, marginLeft: left }}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: Math.max(bottom + SPACING.xs, PAGE_MARGIN) },
+      ]}
+    >
+      <View
+        style={[
+          isLandscape ? styles.landscape : styles.portrait,
+          isLargeWindow ? largeWindowStyle : styles.growing,
+        ]}
+      >
+        <View style={[partStyle, styles.growing]}>{introduction}</View>
+        <View style={partStyle}>{form}</View>
+      </View>
     </ScrollView>
   );
 }
 
-/** `actions` stay on screen while the rest scrolls. */
-function PortraitLayout({ introduction, form, actions }: OnboardingLayoutProps): ReactNode {
-  return (
-    <View style={styles.portrait}>
-      <ScrollingColumn>
-        {introduction}
-        {form}
-      </ScrollingColumn>
-      <View style={styles.footer}>{actions}</View>
-    </View>
-  );
-}
-
-function LandscapeLayout({ introduction, form, actions }: OnboardingLayoutProps): ReactNode {
-  return (
-    <View style={styles.landscape}>
-      <ScrollingColumn>
-        <View style={styles.columns}>
-          <View style={styles.column}>{introduction}</View>
-          <View style={styles.column}>
-            {form}
-            {actions}
-          </View>
-        </View>
-      </ScrollingColumn>
-    </View>
-  );
-}
-
-export function OnboardingLayout(slots: OnboardingLayoutProps): ReactNode {
-  const { isLandscape } = useLayout();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
-      ]}
-    >
-      {isLandscape ? <LandscapeLayout {...slots} /> : <PortraitLayout {...slots} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  portrait: { flex: 1, width: '100%', maxWidth: 500, maxHeight: 840 },
-  landscape: { flex: 1, width: '100%', maxWidth: 900, maxHeight: 440 },
-  scrollContent: {
+  content: {
     flexGrow: 1,
-    gap: CARD_GAP,
+    alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: PAGE_MARGIN,
-    paddingTop: SPACING.sm,
-    paddingBottom: PAGE_MARGIN,
+    paddingTop: SPACING.md,
   },
-  footer: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
-  columns: { flexGrow: 1, flexDirection: 'row', gap: PAGE_MARGIN },
-  column: { flex: 1, justifyContent: 'space-between', gap: CARD_GAP },
+  portrait: { width: '100%', maxWidth: 480, gap: CARD_GAP },
+  landscape: { width: '100%', maxWidth: 880, flexDirection: 'row', gap: PAGE_MARGIN },
+  largePortrait: { minHeight: 740 },
+  largeLandscape: { minHeight: 380 },
+  growing: { flexGrow: 1 },
+  part: { justifyContent: 'space-between', gap: CARD_GAP },
+  column: { flex: 1 },
 });

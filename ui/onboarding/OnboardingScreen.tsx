@@ -51,20 +51,22 @@ export function OnboardingScreen(): ReactNode {
           </RowGroup>
         </>
       }
-      form={<UnitSettings label={t('onboarding.units')} />}
-      actions={
-        <View style={styles.actions}>
-          <MyLocationButton variant="primary" />
-          <Button
-            variant="secondary"
-            icon={MagnifyingGlassIcon}
-            label={t('onboarding.searchPlace')}
-            onPress={openSearch}
-          />
-        </View>
+      form={
+        <>
+          <UnitSettings label={t('onboarding.units')} />
+          <View style={styles.actions}>
+            <MyLocationButton variant="primary" />
+            <Button
+              variant="secondary"
+              icon={MagnifyingGlassIcon}
+              label={t('onboarding.searchPlace')}
+              onPress={openSearch}
+            />
+          </View>
+        </>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm, marginTop: SPACING.sm } });

@@ -7,7 +7,7 @@ import { WeatherSymbol } from '../components/WeatherSymbol';
 
 /** `minWidth` fits two digits, so that the symbols of a list line up. */
 const SIZES = {
-  large: { symbolSize: 40, variant: 'title', minWidth: 48 },
+  large: { symbolSize: 38, variant: 'title', minWidth: 46 },
   small: { symbolSize: 32, variant: 'heading', minWidth: 40 },
 } as const;
 

@@ -65,7 +65,12 @@ function PlaceListScreen({ places }: { places: readonly Place[] }): ReactNode {
       onScrollBeginDrag={() => setOpenPlaceId(null)}
     >
       <LocationHint />
-      <View role="list" style={{ height: reorder.listHeight - CARD_GAP }} onLayout={onLayout}>
+      <View
+        role="list"
+        testID="place-list"
+        style={{ height: reorder.listHeight - CARD_GAP }}
+        onLayout={onLayout}
+      >
         {places.map((place) => (
           <PlaceRow
             key={place.id}

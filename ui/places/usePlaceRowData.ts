@@ -14,7 +14,7 @@ export interface PlaceRowData extends PlaceSummary {
 export function usePlaceRowData(place: Place): PlaceRowData {
   const formatter = useFormatter();
   const { weather, hasForecastFailed, isNowcastPending } = usePlaceWeather(place);
-  const summary = getPlaceSummary(weather, place.timeZone, useNow(), formatter);
+  const summary = getPlaceSummary(place, weather, useNow(), formatter);
   // Otherwise the "Forecast: …" text would flash before the radar's sentence replaces it.
   const sentence = isNowcastPending ? null : summary.sentence;
   return {

@@ -6,12 +6,12 @@ import { APPEARANCES } from '../../core/settings/settings';
 import { useFormatter, useSettings } from '../../state/hooks';
 import { useRuntime, useServices } from '../../state/RuntimeProvider';
 import { updateSettings } from '../../state/userData/settingsActions';
-import { CARD_GAP, PAGE_MARGIN, SPACING } from '../../theme';
+import { CARD_GAP, PAGE_MARGIN } from '../../theme';
 import { RowGroup } from '../components/RowGroup';
-import { SegmentedControl } from '../components/SegmentedControl';
 import { TabScreen } from '../components/TabScreen';
 import { Text } from '../components/Text';
 import { useLayout } from '../components/useLayout';
+import { ChoiceRow } from './ChoiceRow';
 import { DeleteAllDataRow } from './DeleteAllDataRow';
 import { LocationPermissionRow } from './LocationPermissionRow';
 import { NavigationRow } from './NavigationRow';
@@ -22,20 +22,17 @@ function AppearanceSettings(): ReactNode {
   const runtime = useRuntime();
   const { t } = useFormatter();
   const settings = useSettings();
-  const label = t('settings.appearance.label');
   return (
-    <RowGroup label={label}>
-      <View style={styles.appearance}>
-        <SegmentedControl
-          label={label}
-          segments={APPEARANCES.map((value) => ({
-            value,
-            label: t(`settings.appearance.${value}`),
-          }))}
-          value={settings.appearance}
-          onChange={(appearance) => updateSettings(runtime, { appearance })}
-        />
-      </View>
+    <RowGroup label={t('settings.appearance.label')}>
+      <ChoiceRow
+        label={t('settings.appearance.theme')}
+        segments={APPEARANCES.map((value) => ({
+          value,
+          label: t(`settings.appearance.${value}`),
+        }))}
+        value={settings.appearance}
+        onChange={(appearance) => updateSettings(runtime, { appearance })}
+      />
     </RowGroup>
   );
 }
@@ -93,5 +90,4 @@ const styles = StyleSheet.create({
   sections: { gap: CARD_GAP },
   columns: { flexDirection: 'row', gap: PAGE_MARGIN },
   column: { flex: 1 },
-  appearance: { paddingHorizontal: SPACING.sm, paddingVertical: 5 },
 });

@@ -10,7 +10,7 @@ export const locationMessages = defineMessages({
       denied: {
         title: 'Location access is off',
         message:
-          'To show the weather where you are, allow location access for Nieselo in Settings. You can also search for a place instead.',
+          'To show the weather where you are, allow location access for Nieselo in Settings. Or search for a place instead.',
       },
       servicesOff: {
         title: 'Location services are off',

@@ -4,6 +4,7 @@ export const placesMessages = defineMessages({
   en: {
     loading: 'Loading the weather…',
     unavailable: 'No weather data right now',
+    highAndLow: 'High {{high}}, low {{low}}',
     gestureHint: 'Hold to reorder, swipe to delete',
     swipeHint: 'Tap for alerts, swipe to remove',
     limitReached: '{{limit}} of {{limit}} places',
@@ -17,6 +18,7 @@ export const placesMessages = defineMessages({
   de: {
     loading: 'Wetter wird geladen …',
     unavailable: 'Gerade keine Wetterdaten',
+    highAndLow: 'Höchstwert {{high}}, Tiefstwert {{low}}',
     gestureHint: 'Halten zum Sortieren, Wischen zum Löschen',
     swipeHint: 'Tippen für Warnungen, Wischen zum Entfernen',
     limitReached: '{{limit}} von {{limit}} Orten',

@@ -5,7 +5,13 @@ import { privacyMessages } from './settingsPrivacy';
 export const settingsMessages = defineMessages({
   en: {
     units: { label: 'Units', tempUnit: 'Temperature', precipUnit: 'Rain', windUnit: 'Wind' },
-    appearance: { label: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+    appearance: {
+      label: 'Appearance',
+      theme: 'Theme',
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
     permissions: 'Permissions',
     location: {
       undetermined: 'Access not requested yet',
@@ -37,7 +43,13 @@ export const settingsMessages = defineMessages({
   },
   de: {
     units: { label: 'Einheiten', tempUnit: 'Temperatur', precipUnit: 'Regen', windUnit: 'Wind' },
-    appearance: { label: 'Darstellung', system: 'System', light: 'Hell', dark: 'Dunkel' },
+    appearance: {
+      label: 'Darstellung',
+      theme: 'Design',
+      system: 'System',
+      light: 'Hell',
+      dark: 'Dunkel',
+    },
     permissions: 'Berechtigungen',
     location: {
       undetermined: 'Zugriff noch nicht angefragt',
