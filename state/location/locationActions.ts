@@ -1,13 +1,9 @@
 import type { Coordinates } from '../../core/places/coordinates';
-import {
-  findPermissionProblem,
-  hasLocationAccess,
-  type LocationProblem,
-} from '../../core/places/myLocation';
+import { findPermissionProblem, hasLocationAccess } from '../../core/places/myLocation';
 import type { LocationPermission, PositionRequest } from '../../core/services/location';
 import { SECOND_MS } from '../../core/time/duration';
 import { checkPlaceLimit, selectPlace } from '../userData/placeActions';
-import { catchLocationError, type LocationContext } from './locationContext';
+import { catchLocationError, type EnableOutcome, type LocationContext } from './locationContext';
 import {
   hideMyLocation,
   isMyLocationEnabled,
@@ -16,9 +12,6 @@ import {
 } from './myLocationPlace';
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
-
-/** "aborted" needs no explanation: the user withdrew the request or was told the place limit. */
-export type EnableOutcome = 'enabled' | 'aborted' | LocationProblem;
 
 type PermissionMethod =
   'getPermission' | 'requestForegroundPermission' | 'requestBackgroundPermission';
@@ -51,7 +44,8 @@ async function fulfillRequest(
   context: LocationContext,
   { isUserInitiated }: PositionRequest,
 ): Promise<EnableOutcome> {
-  const { request } = context;
+  const { request, userData } = context;
+  const initialSelection = userData.getState().selectedPlaceId;
   const position = await findPosition(context, { isUserInitiated });
   if (!request.getState().isPending) return 'aborted';
   // An automatic attempt without a fix is repeated on the next return to the app.
@@ -60,32 +54,32 @@ async function fulfillRequest(
   if (!checkPlaceLimit(context)) return 'aborted';
 
   const placeId = showMyLocation(context, position);
-  if (isUserInitiated) selectPlace(context, placeId);
+  const hasSelectionChanged = userData.getState().selectedPlaceId !== initialSelection;
+  if (isUserInitiated && !hasSelectionChanged) selectPlace(context, placeId);
   return 'enabled';
 }
 
 async function requestMyLocation(context: LocationContext): Promise<EnableOutcome> {
-  context.request.setState({ isPending: true });
   const permission = await updatePermission(context, 'requestForegroundPermission');
   if (!permission) return 'denied';
   return findPermissionProblem(permission) ?? fulfillRequest(context, { isUserInitiated: true });
 }
 
-/** Runs one attempt at a time: on Android the permission prompt itself triggers a refresh. */
-async function runAttempt(
+/** Joins an attempt that is under way: on Android the permission prompt itself causes a refresh. */
+function runAttempt(
   { status }: LocationContext,
-  attempt: () => Promise<EnableOutcome>,
+  startAttempt: () => Promise<EnableOutcome>,
 ): Promise<EnableOutcome> {
-  if (status.getState().isLocating) return 'aborted';
-  status.setState({ isLocating: true });
-  const outcome = await attempt();
-  status.setState({ isLocating: false });
-  return outcome;
+  const attempt =
+    status.getState().attempt ?? startAttempt().finally(() => status.setState({ attempt: null }));
+  status.setState({ attempt });
+  return attempt;
 }
 
 export async function enableMyLocation(context: LocationContext): Promise<EnableOutcome> {
   if (isMyLocationEnabled(context)) return 'enabled';
   if (!checkPlaceLimit(context)) return 'aborted';
+  context.request.setState({ isPending: true });
   return runAttempt(context, () => requestMyLocation(context));
 }
 

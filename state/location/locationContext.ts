@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocationProblem } from '../../core/places/myLocation';
 import type { LocationPermission } from '../../core/services/location';
 import type { BaseRuntime } from '../baseRuntime';
 import { createPersistedStore, type PersistedStore } from '../storage/persistedStore';
@@ -9,10 +10,14 @@ const locationRequestSchema = z.object({
   isPending: z.boolean(),
 });
 
-export interface LocationStatus {
+/** "aborted" needs no explanation: the user withdrew the request or was told the place limit. */
+export type EnableOutcome = 'enabled' | 'aborted' | LocationProblem;
+
+interface LocationStatus {
   /** Null until the system has answered. */
   permission: LocationPermission | null;
-  isLocating: boolean;
+  /** The attempt to show My location that is under way. */
+  attempt: Promise<EnableOutcome> | null;
 }
 
 export interface LocationStores {
@@ -25,7 +30,7 @@ export type LocationContext = BaseRuntime & LocationStores;
 
 export function createLocationStores({ services }: BaseRuntime): LocationStores {
   return {
-    status: createStore<LocationStatus>(() => ({ permission: null, isLocating: false })),
+    status: createStore<LocationStatus>(() => ({ permission: null, attempt: null })),
     request: createPersistedStore({
       services,
       key: 'nieselo.locationRequest',

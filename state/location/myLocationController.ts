@@ -5,9 +5,13 @@ import {
   openLocationSettings,
   refreshMyLocation,
   requestBackgroundAccess,
-  type EnableOutcome,
 } from './locationActions';
-import { catchLocationError, createLocationStores, type LocationStores } from './locationContext';
+import {
+  catchLocationError,
+  createLocationStores,
+  type EnableOutcome,
+  type LocationStores,
+} from './locationContext';
 import { startLocationTracking } from './locationTracking';
 import { moveMyLocation } from './myLocationPlace';
 

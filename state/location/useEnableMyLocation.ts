@@ -23,7 +23,6 @@ export function useEnableMyLocation(onEnabled?: () => void): EnableMyLocationFlo
   const hasFailed = outcome !== undefined && outcome !== 'enabled' && outcome !== 'aborted';
 
   function startAttempt(): void {
-    if (isLocating) return;
     mutate(undefined, {
       onSuccess: (result) => {
         if (result === 'enabled') onEnabled?.();

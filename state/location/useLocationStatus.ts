@@ -1,8 +1,17 @@
 import { useStore } from 'zustand';
+import type { LocationPermission } from '../../core/services/location';
 import { useRuntime } from '../RuntimeProvider';
-import type { LocationStatus } from './locationContext';
 
-export function useLocationStatus(): LocationStatus & { isPending: boolean } {
+interface LocationStatus {
+  permission: LocationPermission | null;
+  isLocating: boolean;
+  /** The user has asked for My location, but it is not shown yet. */
+  isPending: boolean;
+}
+
+export function useLocationStatus(): LocationStatus {
   const { status, request } = useRuntime().myLocation;
-  return { ...useStore(status), ...useStore(request) };
+  const { permission, attempt } = useStore(status);
+  const { isPending } = useStore(request);
+  return { permission, isLocating: attempt !== null, isPending };
 }

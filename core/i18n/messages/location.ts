@@ -24,7 +24,7 @@ export const locationMessages = defineMessages({
       },
     },
     hint: {
-      hidden: 'My location is hidden, and its alerts are off.',
+      hidden: 'My location stays hidden and gets no alerts.',
       outdated: 'My location stays at your last known position.',
       allow: 'Allow',
       dismiss: 'Dismiss',
@@ -67,7 +67,7 @@ export const locationMessages = defineMessages({
       },
     },
     hint: {
-      hidden: '„Mein Standort“ ist ausgeblendet und seine Warnungen sind aus.',
+      hidden: '„Mein Standort“ bleibt ausgeblendet und erhält keine Warnungen.',
       outdated: '„Mein Standort“ bleibt an deiner letzten bekannten Position.',
       allow: 'Erlauben',
       dismiss: 'Ausblenden',

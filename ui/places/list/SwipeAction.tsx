@@ -33,6 +33,7 @@ export function SwipeAction({
   return (
     <Animated.View aria-hidden={!isOpen} style={[styles.area, { width: distance, opacity }]}>
       <Touchable
+        focusable={isOpen}
         style={[styles.button, { backgroundColor: palette.danger }]}
         onPress={isOpen ? onPress : undefined}
       >

@@ -3,8 +3,8 @@ import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { Place } from '../../../core/places/place';
 import { useFormatter } from '../../../state/hooks';
+import { turnOffMyLocation } from '../../../state/location/turnOffMyLocation';
 import { useRuntime } from '../../../state/RuntimeProvider';
-import { showToast } from '../../../state/toast';
 import { deletePlace } from '../../../state/userData/deletePlace';
 
 export interface PlaceRemoval {
@@ -18,16 +18,12 @@ export function usePlaceRemoval(place: Place): PlaceRemoval {
   const runtime = useRuntime();
   const { t } = useFormatter();
 
-  function turnOffMyLocation(): void {
-    runtime.myLocation.disable();
-    showToast(runtime, {
-      message: t('places.turnedOff'),
-      action: { label: t('common.undo'), onPress: () => void runtime.myLocation.enable() },
-    });
-  }
-
   return place.isMyLocation
-    ? { icon: GpsSlashIcon, label: t('places.turnOff'), removePlace: turnOffMyLocation }
+    ? {
+        icon: GpsSlashIcon,
+        label: t('places.turnOff'),
+        removePlace: () => turnOffMyLocation(runtime),
+      }
     : {
         icon: TrashIcon,
         label: t('common.delete'),
