@@ -30,6 +30,15 @@ export function isPushCurrent(
   return Date.parse(push.sentAt) > Date.parse(previous.sentAt);
 }
 
+/** An "update" that overtook its "start" has to start the countdown. */
+export function resolvePushAction(
+  { action, eventId }: AlertPush,
+  records: readonly PushRecord[],
+): AlertPush['action'] {
+  const isFirstOfEvent = !records.some((record) => record.eventId === eventId);
+  return action === 'update' && isFirstOfEvent ? 'start' : action;
+}
+
 export function recordPush(
   { eventId, action, sentAt, expiresAt }: AlertPush,
   records: readonly PushRecord[],

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { alertPushSchema, type AlertPush } from '../../core/alerts/alertPush';
 import { formatAlertNotification } from '../../core/alerts/notificationText';
-import { isPushCurrent, pushRecordSchema, recordPush } from '../../core/alerts/pushLog';
+import {
+  isPushCurrent,
+  pushRecordSchema,
+  recordPush,
+  resolvePushAction,
+} from '../../core/alerts/pushLog';
 import { getForecastPath } from '../../core/links';
 import type { ReceivedPush } from '../../core/services/push';
 import { setLastFiredTimes } from '../alerts/ruleActions';
@@ -55,9 +60,10 @@ export function startPushInbox(
     if (!place || !isRuleEnabled || !isPushCurrent(push, records, clock.now())) return;
 
     const text = formatAlertNotification(push, place, session.getState().formatter);
-    await notifications.presentAlert(push, text);
+    const action = resolvePushAction(push, records);
+    await notifications.presentAlert({ ...push, action }, text);
     pushLog.setState({ records: recordPush(push, records, clock.now()) });
-    if (push.action === 'notify' || push.action === 'start') {
+    if (action === 'notify' || action === 'start') {
       setLastFiredTimes(runtime, [{ id: push.ruleId, lastFiredAt: push.sentAt }]);
     }
   }

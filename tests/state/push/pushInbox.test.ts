@@ -105,6 +105,12 @@ describe('a countdown', () => {
     expect(getActions(alerts)).toEqual(['end']);
   });
 
+  it('starts with the time of an update that overtook its start', async () => {
+    const update = createPush({ action: 'update', triggeredFor: '2027-04-12T04:00:00.000Z' });
+    const alerts = await deliverPushes(await startAlertsRuntime(), update, START_PUSH);
+    expect(alerts).toMatchObject([{ push: { ...update, action: 'start' } }]);
+  });
+
   it('ends only after a slow start has been presented', async () => {
     const app = await startAlertsRuntime();
     const { notifications } = app.services;

@@ -37,6 +37,7 @@ export function useRuleSubmission(place: Place, savedRule: AlertRule | undefined
   }
 
   function saveRule(settings: RuleSettings): void {
+    if (step !== 'editing') return;
     if (savedRule) {
       if (!hasSameSettings(settings, savedRule)) updateRule(runtime, savedRule.id, settings);
       finishEditing();
