@@ -17,7 +17,10 @@ export function createAppleWidgetPublisher(): WidgetPublisher {
     getInstalledPlaceIds: () => nativeModule.getInstalledPlaceIds(),
     onRefreshRequest(handler) {
       // The native module keeps the app running for as long as iOS allows.
-      const subscription = nativeModule.addListener('onRefreshRequest', () => void handler());
+      const subscription = nativeModule.addListener(
+        'onRefreshRequest',
+        () => void handler('watchApp'),
+      );
       return () => subscription.remove();
     },
   };
