@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
-import androidWidgets from './config/androidWidgets.json';
 import englishStrings from './config/locales/en.json';
+import unusedPermissions from './config/unusedAndroidPermissions.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.nieselo';
@@ -31,15 +31,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/monochrome-icon.png',
       backgroundColor: '#0A1F3D',
     },
+    // The names of the places stay on the phone.
+    allowBackup: false,
+    // expo-task-manager schedules persisted jobs but does not declare their permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     // Libraries and the project template declare these; the app uses none of them.
-    blockedPermissions: [
-      'android.permission.ACCESS_NOTIFICATION_POLICY',
-      'android.permission.FOREGROUND_SERVICE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SCHEDULE_EXACT_ALARM',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
+    blockedPermissions: Object.values(unusedPermissions).flat(),
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -71,7 +68,9 @@ const config: ExpoConfig = {
     ],
     '@maplibre/maplibre-react-native',
     '@bacons/apple-targets',
-    ['react-native-android-widget', androidWidgets],
+    './targets/plugin/withSharedDirectories.js',
+    './config/withAndroidWidgets.js',
+    './config/withoutBackgroundFetch.js',
   ],
 };
 
