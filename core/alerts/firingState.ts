@@ -10,7 +10,7 @@ import type { AlertRule, RuleCondition } from './rule';
 import type { RuleSample } from './samples';
 
 /** The gap that separates two events, and the time from an event's end until its rule re-arms. */
-export const REARM_DELAY_MS = 6 * HOUR_MS;
+const REARM_DELAY_MS = 6 * HOUR_MS;
 const MAX_COUNTDOWN_MS = 6 * HOUR_MS;
 
 export type FiringRule = RuleCondition & Pick<AlertRule, 'delivery'>;

@@ -7,18 +7,8 @@ import { createLogger } from '../../server/logger';
 import { createFakeProviderFetch } from '../providers/createFakeProviderFetch';
 import { createScenario, type Scenario } from '../scenario';
 import { createDatabaseIfMissing } from './database';
+import { DEV_ENVIRONMENT } from './environment';
 import { createRecordingPushSender, type RecordingPushSender } from './recordingPushSender';
-
-/** The reserved ".invalid" addresses are never contacted: the providers and the relay are fakes. */
-export const DEV_ENVIRONMENT = {
-  CONTACT_URL: 'https://contact.invalid',
-  PUSH_RELAY_URL: 'https://relay.invalid',
-  MET_NORWAY_URL: 'https://met-norway.invalid',
-  BRIGHT_SKY_URL: 'https://bright-sky.invalid',
-  MET_NORWAY_REQUESTS_PER_SECOND: '10000',
-  BRIGHT_SKY_REQUESTS_PER_SECOND: '10000',
-  CLIENT_REQUESTS_PER_MINUTE: '1000000',
-};
 
 /** The real server's context with simulated weather, an adjustable clock and recorded pushes. */
 export interface Simulation {

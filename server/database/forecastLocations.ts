@@ -39,26 +39,29 @@ export async function claimLocationRefresh(
   database: Database,
   resource: CachedResource,
   now: Timestamp,
-): Promise<ForecastLocation | undefined> {
+): Promise<ForecastLocation | null> {
   const dueField = `${resource}DueAt` as const;
   const needsResource = resource === 'gusts' ? eq(rules.type, 'wind') : undefined;
   const dependentRules = database
     .select({ key: rules.key })
     .from(rules)
     .where(and(eq(rules.locationKey, forecastLocations.key), needsResource));
-  const oldestLocation = database
+  const isDue = lte(forecastLocations[dueField], now);
+  const [oldest] = await database
     .select({ key: forecastLocations.key })
     .from(forecastLocations)
-    .where(and(lte(forecastLocations[dueField], now), exists(dependentRules)))
+    .where(and(isDue, exists(dependentRules)))
     .orderBy(forecastLocations[dueField])
-    .limit(1)
-    .for('no key update', { skipLocked: true });
+    .limit(1);
+  if (!oldest) return null;
+
   const [location] = await database
     .update(forecastLocations)
     .set({ [dueField]: now + REFRESH_RETRY_DELAY_MS })
-    .where(eq(forecastLocations.key, oldestLocation))
+    .where(and(eq(forecastLocations.key, oldest.key), isDue))
     .returning();
-  return location;
+  // No row means that another instance has claimed this location first.
+  return location ?? claimLocationRefresh(database, resource, now);
 }
 
 async function saveWeather(

@@ -12,7 +12,7 @@ declare module 'fastify' {
 const deviceIdSchema = z.uuid();
 
 /** A device id has 122 random bits, so an unsalted fast hash cannot be reversed. */
-export function hashDeviceId(deviceId: string): string {
+function hashDeviceId(deviceId: string): string {
   return createHash('sha256').update(deviceId.toLowerCase()).digest('hex');
 }
 

@@ -23,16 +23,23 @@ function getForecastWithGusts(
   return forecast && hasRecentGusts ? applyGustForecast(forecast, gusts) : forecast;
 }
 
+/**
+ * Data that has yet to arrive for the first time is no outage. Wind rules also wait for the first
+ * gust request, so that they fire on an estimate only when that request has failed.
+ */
+function isAwaitingFirstData(rule: WatchedRule, location: ForecastLocation): boolean {
+  const isAwaitingGusts = location.gustsDueAt !== null && location.gusts === null;
+  return location.forecast === null || (rule.type === 'wind' && isAwaitingGusts);
+}
+
 function evaluateLocation(
   location: ForecastLocation,
   rules: readonly WatchedRule[],
   now: Timestamp,
 ): FiringChange[] {
   const weather = { forecast: getForecastWithGusts(location, now), nowcast: null };
-  // Wind rules wait for the first gust request, so that they fire on an estimate only if it fails.
-  const isAwaitingGusts = location.gustsDueAt !== null && location.gusts === null;
   return rules
-    .filter((rule) => rule.type !== 'wind' || !isAwaitingGusts)
+    .filter((rule) => !isAwaitingFirstData(rule, location))
     .flatMap((rule) => findFiringChange(rule, getRuleSamples(rule.type, weather, now), now) ?? []);
 }
 

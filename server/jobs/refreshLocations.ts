@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import {
   claimLocationRefresh,
@@ -8,6 +9,9 @@ import {
 } from '../database/forecastLocations';
 import { waitForRequestSlot, type Provider } from '../database/requestBudgets';
 import { reportProviderFailure } from './providerFailure';
+
+/** How often newly due locations are looked for while only slow requests remain. */
+const CLAIM_INTERVAL_MS = 250;
 
 interface ResourceSource {
   provider: Provider;
@@ -52,14 +56,24 @@ export async function refreshLocations(
 ): Promise<void> {
   const { provider, refreshLocation } = SOURCES[resource];
   const pendingRefreshes = new Set<Promise<void>>();
-  while (!signal?.aborted) {
-    const location = await claimLocationRefresh(context.database, resource, context.clock.now());
-    if (!location) break;
-    await waitForRequestSlot(context, provider);
+
+  function startRefresh(location: ForecastLocation): void {
     const refresh = refreshLocation(context, location)
       .catch((error) => reportProviderFailure(context, resource, error))
       .finally(() => pendingRefreshes.delete(refresh));
     pendingRefreshes.add(refresh);
+  }
+
+  while (!signal?.aborted) {
+    const location = await claimLocationRefresh(context.database, resource, context.clock.now());
+    if (location) {
+      await waitForRequestSlot(context, provider);
+      startRefresh(location);
+    } else if (pendingRefreshes.size > 0) {
+      await Promise.race([Promise.all(pendingRefreshes), sleep(CLAIM_INTERVAL_MS)]);
+    } else {
+      return;
+    }
   }
   await Promise.all(pendingRefreshes);
 }

@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '../../core/time/duration';
 
 const RETRY_DELAY_MS = 250;
-const MAX_ATTEMPT_COUNT = 480;
+const RETRY_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Retries `operation` for about two minutes, then rejects with its last error. */
+/** Retries `operation` until it succeeds. After the timeout it rejects with the last error. */
 export async function retryOperation(operation: () => Promise<void>): Promise<void> {
-  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+  const timeout = AbortSignal.timeout(RETRY_TIMEOUT_MS);
+  while (!timeout.aborted) {
     try {
       return await operation();
     } catch {
