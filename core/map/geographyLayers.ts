@@ -52,6 +52,7 @@ export function createGeographyLayers(colors: MapColors): LayerSpecification[] {
     createFillLayer('lakes', colors.water),
     createLineLayer('roads', colors.road, { 'line-width': interpolateByZoom(0.1, 2.2) }),
     createFillLayer('coverage_mask', colors.coverageMask),
+    createLineLayer('coverage_mask', colors.border, { 'line-width': 1, 'line-opacity': 0.35 }),
     createLineLayer('land', colors.shoreline, { 'line-width': interpolateByZoom(0.5, 1.2) }),
     createLineLayer('lakes', colors.shoreline, { 'line-width': interpolateByZoom(0.2, 1) }),
     createLineLayer('state_borders', colors.border, {

@@ -14,7 +14,7 @@ export function createLabelPaint(
   color: string,
   haloColor: string,
 ): SymbolLayerSpecification['paint'] {
-  return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.4 };
+  return { 'text-color': color, 'text-halo-color': haloColor, 'text-halo-width': 1.6 };
 }
 
 /** A town's `rank` is 1 from 500,000 people, 2 from 50,000, and 3 below. */

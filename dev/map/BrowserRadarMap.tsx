@@ -23,6 +23,7 @@ function createMap(container: HTMLElement, camera: Camera): MapLibreMap {
     dragRotate: false,
     touchPitch: false,
     attributionControl: false,
+    fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
   // Browser tests wait for `data-idle` before they take a screenshot.

@@ -27,5 +27,6 @@ export function createBrowserMapStyle(content: MapContent): StyleSpecification {
   }
   style.sources[MARKER_SOURCE_ID] = { type: 'geojson', data: createMarkerFeature(marker) };
   style.layers.push(...createMarkerLayers(colors));
-  return style;
+  // A transition would redraw the map continuously after every added frame.
+  return { ...style, transition: { duration: 0, delay: 0 } };
 }

@@ -20,7 +20,8 @@ export interface GeoNamesCity {
 
 function toTown({ name, country, population, loc }: GeoNamesCity): Town {
   const [lon, lat] = loc.coordinates;
-  return { name, countryCode: country, population, lat, lon };
+  const localizedNames = CITY_NAMES[`${country}/${name}`];
+  return { name: localizedNames?.en ?? name, localizedNames, population, lat, lon };
 }
 
 function isLargeEnough(town: Town): boolean {
@@ -44,14 +45,12 @@ function transliterateName(name: string, characterSet: ReadonlySet<string>): str
 }
 
 function createTownFeature(town: Town, characterSet: ReadonlySet<string>): Feature {
-  const names = CITY_NAMES[`${town.countryCode}/${town.name}`];
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [town.lon, town.lat] },
     properties: {
       name: transliterateName(town.name, characterSet),
-      name_en: names?.en,
-      name_de: names?.de,
+      name_de: town.localizedNames?.de,
       rank: getRank(town.population),
     },
   };
@@ -75,7 +74,7 @@ export function createTownLayers(
 export function readCountryLayer(naturalEarthDirectory: string): TileLayer {
   const features = queryShapefiles(
     path.join(naturalEarthDirectory, 'cultural'),
-    `SELECT MakePoint(LABEL_X, LABEL_Y, 4326) AS geometry, NAME AS name_en, NAME_DE AS name_de
+    `SELECT MakePoint(LABEL_X, LABEL_Y, 4326) AS geometry, NAME AS name, NAME_DE AS name_de
      FROM ne_50m_admin_0_countries WHERE POP_EST >= 1000000`,
   );
   return { name: 'countries', maxZoom: 4, features };

@@ -1,3 +1,4 @@
+import type { Language } from '../../core/i18n/locale';
 import { getWorldSizePt } from '../../core/map/camera';
 import { projectToMercator } from '../../core/map/mercator';
 import type { Coordinates } from '../../core/places/coordinates';
@@ -7,17 +8,19 @@ const MIN_POPULATION_BY_ZOOM = new Map([
   [3, 1_000_000],
   [4, 180_000],
   [5, 50_000],
-  [6, 12_000],
-  [7, 3000],
-  [LABEL_MAX_ZOOM, 1000],
+  [6, 16_000],
+  [7, 5000],
+  [LABEL_MAX_ZOOM, 1500],
 ]);
-const CHARACTER_WIDTH_PT = 6.5;
-const HORIZONTAL_GAP_PT = 16;
-const VERTICAL_SPACING_PT = 38;
+const CHARACTER_WIDTH_PT = 7.5;
+const LABEL_HEIGHT_PT = 22;
+/** A town below this multiple of the level's minimum population needs extra space around it. */
+const MAJOR_TOWN_FACTOR = 3;
+const MINOR_TOWN_GAP_PT = 20;
 
 export interface Town extends Coordinates {
   name: string;
-  countryCode: string;
+  localizedNames?: Record<Language, string>;
   population: number;
 }
 
@@ -33,10 +36,10 @@ function createLabelBox(town: Town, zoom: number): LabelBox {
   return { x: x * worldSizePt, y: y * worldSizePt, width: town.name.length * CHARACTER_WIDTH_PT };
 }
 
-function isOverlapping(first: LabelBox, second: LabelBox): boolean {
+function isOverlapping(first: LabelBox, second: LabelBox, gapPt: number): boolean {
   return (
-    Math.abs(first.y - second.y) < VERTICAL_SPACING_PT &&
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + HORIZONTAL_GAP_PT
+    Math.abs(first.y - second.y) < LABEL_HEIGHT_PT + gapPt &&
+    Math.abs(first.x - second.x) < (first.width + second.width) / 2 + gapPt
   );
 }
 
@@ -56,7 +59,8 @@ export function groupTownsByMinZoom(towns: readonly Town[]): Map<number, Town[]>
     for (const town of remainingTowns) {
       if (town.population < minPopulation) break;
       const box = createLabelBox(town, zoom);
-      if (boxes.some((other) => isOverlapping(box, other))) continue;
+      const gapPt = town.population < minPopulation * MAJOR_TOWN_FACTOR ? MINOR_TOWN_GAP_PT : 0;
+      if (boxes.some((other) => isOverlapping(box, other, gapPt))) continue;
       boxes.push(box);
       addedTowns.push(town);
       remainingTowns.delete(town);

@@ -1,51 +1,50 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CARD_GAP, SPACING } from '../../theme';
+import { CARD_GAP, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { PlaceSwitcher } from '../places/PlaceSwitcher';
-import { MapCredits } from './MapCredits';
+import { MapScrim } from './MapScrim';
 import { useRadarLayout } from './useRadarLayout';
+
+/** The bottom scrim ends behind the card. */
+const BOTTOM_SCRIM_OVERLAP = 140;
 
 interface MapControlsLayoutProps {
   notices: ReactNode;
-  legend: ReactNode;
-  mapButton: ReactNode;
-  card: ReactNode;
+  /** The controls at the bottom, or at the right in landscape. */
+  children: ReactNode;
 }
 
 /** Arranges everything that floats over the map. Touches between the controls reach the map. */
-export function MapControlsLayout({
-  notices,
-  legend,
-  mapButton,
-  card,
-}: MapControlsLayoutProps): ReactNode {
+export function MapControlsLayout({ notices, children }: MapControlsLayoutProps): ReactNode {
   const { insets, isLandscape, controlsWidth } = useRadarLayout();
   return (
-    <View style={[styles.layout, insets]}>
-      <PlaceSwitcher />
-      <View style={[styles.body, isLandscape ? styles.landscapeBody : { width: controlsWidth }]}>
-        <View style={styles.focusArea}>
-          {notices}
-          <MapCredits />
-        </View>
-        <View style={[styles.controls, { width: controlsWidth }]}>
-          <View style={styles.toolbar}>
-            <View style={styles.legend}>{legend}</View>
-            {mapButton}
+    <>
+      <MapScrim edge="top" height={insets.top + MIN_TOUCH_SIZE + SPACING.xl} />
+      {!isLandscape && <MapScrim edge="bottom" height={insets.bottom + BOTTOM_SCRIM_OVERLAP} />}
+      <View style={[styles.layout, insets]}>
+        <PlaceSwitcher />
+        <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+          <View style={styles.notices}>{notices}</View>
+          <View
+            style={[
+              styles.controls,
+              isLandscape && styles.landscapeControls,
+              { width: controlsWidth },
+            ]}
+          >
+            {children}
           </View>
-          {card}
         </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   layout: { position: 'absolute', gap: CARD_GAP, pointerEvents: 'box-none' },
-  body: { flex: 1, alignSelf: 'center', rowGap: 6, columnGap: CARD_GAP, pointerEvents: 'box-none' },
-  landscapeBody: { flexDirection: 'row', alignSelf: 'stretch' },
-  focusArea: { flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  controls: { justifyContent: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
-  toolbar: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
-  legend: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  body: { flex: 1, columnGap: CARD_GAP, pointerEvents: 'box-none' },
+  landscapeBody: { flexDirection: 'row' },
+  notices: { flex: 1, pointerEvents: 'box-none' },
+  controls: { alignSelf: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  landscapeControls: { alignSelf: 'flex-end' },
 });

@@ -46,7 +46,6 @@ export const RadarLegend = memo(function RadarLegend(): ReactNode {
 
 const styles = StyleSheet.create({
   legend: {
-    flex: 1,
     maxWidth: 264,
     height: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -5,9 +5,12 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../core/places/coordinates';
 import { isInRadarCoverage } from '../../core/radar/coverage';
-import { isRadarRunStale, type Nowcast } from '../../core/radar/nowcast';
+import { isRadarRunStale } from '../../core/radar/nowcast';
 import { useFormatter, useNow } from '../../state/hooks';
 import type { RadarOverlay } from '../../state/radar/useRadarOverlay';
+import { useRuntime } from '../../state/RuntimeProvider';
+import { prefetchPlaceWeather } from '../../state/weather/placeWeather';
+import { usePlaceWeather } from '../../state/weather/usePlaceWeather';
 import { SPACING, usePalette } from '../../theme';
 import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
@@ -17,7 +20,6 @@ import { MapText } from './MapText';
 
 interface RadarNoticesProps {
   place: Coordinates;
-  nowcast: Nowcast | null;
   status: RadarOverlay['status'];
   onRetry(): void;
 }
@@ -35,17 +37,25 @@ function LoadingNotice(): ReactNode {
   );
 }
 
-export function RadarNotices({ place, nowcast, status, onRetry }: RadarNoticesProps): ReactNode {
+export function RadarNotices({ place, status, onRetry }: RadarNoticesProps): ReactNode {
   const { t, formatDataAge } = useFormatter();
+  const runtime = useRuntime();
   const now = useNow();
+  const { nowcast } = usePlaceWeather(place).weather;
   const isDelayed = status === 'ready' && nowcast !== null && isRadarRunStale(nowcast.runTime, now);
+
+  function retryRadar(): void {
+    onRetry();
+    void prefetchPlaceWeather(runtime, place);
+  }
+
   return (
     <View aria-live="polite" style={styles.notices}>
       {!isInRadarCoverage(place) && (
         <Banner icon={BroadcastIcon} title={t('radar.outsideCoverage')} />
       )}
       {status === 'failed' && (
-        <Touchable aria-label={t('radar.unavailable')} onPress={onRetry}>
+        <Touchable aria-label={t('radar.unavailable')} onPress={retryRadar}>
           <Banner icon={ArrowClockwiseIcon} title={t('radar.unavailable')} />
         </Touchable>
       )}

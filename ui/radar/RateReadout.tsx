@@ -22,6 +22,7 @@ export function RateReadout({ mmPerHour, intensity, placeName }: RateReadoutProp
   const rate = formatPrecipitationRate(mmPerHour ?? 0);
   const longCaption = t('radar.intensityAtPlace', { intensity, place: placeName });
   const hasRoom = longCaption.length * CHARACTER_WIDTH_PT * fontScale <= width;
+  const showsPlaceName = mmPerHour !== null && placeName !== '' && hasRoom;
 
   return (
     <View accessible style={styles.readout} onLayout={onLayout}>
@@ -31,7 +32,7 @@ export function RateReadout({ mmPerHour, intensity, placeName }: RateReadoutProp
         </MapText>
         <MapText>{rate.unit}</MapText>
       </View>
-      <MapText style={styles.caption}>{placeName && hasRoom ? longCaption : intensity}</MapText>
+      <MapText style={styles.caption}>{showsPlaceName ? longCaption : intensity}</MapText>
     </View>
   );
 }

@@ -2,48 +2,46 @@ import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Forecast } from '../../core/forecast/forecast';
 import type { Place } from '../../core/places/place';
 import { getPrecipitationType } from '../../core/radar/rainOutlook';
 import { hasUpcomingRain, type TimelineSlot } from '../../core/radar/timeline';
 import { formatIntensity, formatSlotOffset, formatSlotTime } from '../../core/radar/timelineText';
 import { useFormatter } from '../../state/hooks';
+import { usePlaceWeather } from '../../state/weather/usePlaceWeather';
 import { SPACING } from '../../theme';
 import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { MapText } from './MapText';
 import { RateReadout } from './RateReadout';
 import { TimelineScrubber } from './TimelineScrubber';
+import { useOutlookText } from './useOutlookText';
 import type { Playback } from './usePlayback';
 
 const PLAY_BUTTON_SIZE = 48;
 
 interface TimelineCardProps {
   place: Place;
-  forecast: Forecast | null;
-  /** Fills the space of the rain bars when there are none ahead. */
-  outlookText?: string;
   slots: readonly TimelineSlot[];
   playback: Playback;
 }
 
 export function TimelineCard({
   place,
-  forecast,
-  outlookText,
+
   slots,
   playback,
 }: TimelineCardProps): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
+  const { weather, isNowcastPending } = usePlaceWeather(place);
+  const outlookText = useOutlookText(place);
   const { selectedSlot, isPlaying } = playback;
   const offsetText = formatSlotOffset(selectedSlot, formatter);
   const timeText = formatSlotTime(selectedSlot, place.timeZone, formatter);
-  const intensityText = formatIntensity(
-    selectedSlot.mmPerHour,
-    getPrecipitationType(forecast, selectedSlot.time),
-    formatter,
-  );
+  const precipitationType = getPrecipitationType(weather.forecast, selectedSlot.time);
+  const intensityText = isNowcastPending
+    ? t('common.loading')
+    : formatIntensity(selectedSlot.mmPerHour, precipitationType, formatter);
 
   return (
     <Card style={styles.card}>

@@ -9,6 +9,9 @@ import {
 const FRAME_DURATION_MS = 500;
 
 export interface Playback {
+  /** The requested position. */
+  offsetMinutes: number;
+  /** The slot nearest to it that has a frame. */
   selectedSlot: TimelineSlot;
   isPlaying: boolean;
   togglePlayback(): void;
@@ -46,5 +49,5 @@ export function usePlayback(slots: readonly TimelineSlot[], isVisible: boolean):
     setOffsetMinutes(selectedOffsetMinutes);
   }
 
-  return { selectedSlot, isPlaying, togglePlayback, selectOffset };
+  return { offsetMinutes, selectedSlot, isPlaying, togglePlayback, selectOffset };
 }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { Camera, Viewport } from '../../core/map/camera';
 import type { Coordinates } from '../../core/places/coordinates';
 import { getCoverageCamera, getPlaceCamera } from '../../core/radar/radarCamera';
-import type { RadarLayout } from './useRadarLayout';
+import { useRadarLayout } from './useRadarLayout';
 
 interface RadarCamera {
   /** Where the map was last told to go. */
@@ -15,10 +15,8 @@ interface RadarCamera {
 }
 
 /** Centres on `place` at first, and again when it or the layout changes. */
-export function useRadarCamera(
-  { lat, lon }: Coordinates,
-  { width, height, focusArea }: RadarLayout,
-): RadarCamera {
+export function useRadarCamera({ lat, lon }: Coordinates): RadarCamera {
+  const { width, height, focusArea } = useRadarLayout();
   const placeCamera = useMemo(() => getPlaceCamera({ lat, lon }, focusArea), [lat, lon, focusArea]);
   const [previousPlaceCamera, setPreviousPlaceCamera] = useState(placeCamera);
   const [targetCamera, setTargetCamera] = useState(placeCamera);

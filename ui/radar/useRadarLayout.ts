@@ -11,7 +11,7 @@ const SIDE_CONTROLS_WIDTH_SHARE = 0.4;
 const MIN_SIDE_CONTROLS_WIDTH = 288;
 const MAX_SIDE_CONTROLS_WIDTH = 440;
 
-export interface RadarLayout {
+interface RadarLayout {
   width: number;
   height: number;
   insets: EdgeInsets;

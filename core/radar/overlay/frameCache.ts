@@ -37,6 +37,7 @@ export interface FrameCache {
   fetchFrame(request: FrameRequest, time: Timestamp): Promise<CroppedFrame | null>;
   /** All frames from −60 to +120 min. A frame that has not changed keeps its identity. */
   loadFrames(request: FrameRequest): Promise<CroppedFrame[]>;
+  clearEntries(): void;
 }
 
 function containsCrop(outer: GridCrop, inner: GridCrop): boolean {
@@ -75,9 +76,11 @@ export function createFrameCache(
     const stepTime = getCurrentStepTime(requestedAt);
     const firstTime = stepTime - RADAR_PAST_MS;
     // A new run replaces only the forecast frames.
-    const observedFrames = (findEntry(crop)?.frames ?? []).filter(
-      (frame) => !frame.isNowcast && frame.time >= firstTime,
-    );
+    const outdatedEntry = findEntry(crop);
+    const observedFrames =
+      outdatedEntry?.frames.filter(
+        ({ time }) => time >= firstTime && time <= outdatedEntry.runTime,
+      ) ?? [];
     const from = Math.max(firstTime, ...observedFrames.map(({ time }) => time + RADAR_STEP_MS));
     const to = stepTime + RADAR_FUTURE_MS;
     const run = await client.fetchRadarRun({ crop, from, to, signal });
@@ -108,9 +111,14 @@ export function createFrameCache(
     return entry.frames;
   }
 
+  function clearEntries(): void {
+    entries = [];
+  }
+
   return {
     hasFreshFrames: (request) => findFreshEntry(request) !== undefined,
     fetchFrame,
     loadFrames,
+    clearEntries,
   };
 }

@@ -13,7 +13,7 @@ const GRID_CENTRAL_MERIDIAN = 10;
 /** A shorter pan needs no new images. */
 const VIEWPORT_MARGIN_PT = 48;
 /** Limits the textures of 37 frames to 59 MB. A larger area is downsampled. */
-export const MAX_PIXEL_COUNT = 400_000;
+const MAX_PIXEL_COUNT = 400_000;
 /** Lower, because an interpolated pixel takes longer to compute. */
 const MAX_INTERPOLATED_PIXEL_COUNT = 250_000;
 /** The grid is rotated by up to 7° against the map; this density still gives each cell a pixel. */

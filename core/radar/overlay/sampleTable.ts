@@ -24,7 +24,7 @@ export interface SampleTable {
 }
 
 /** The location of a pixel's centre. */
-export function getPixelCoordinates(area: OverlayArea, x: number, y: number): Coordinates {
+function getPixelCoordinates(area: OverlayArea, x: number, y: number): Coordinates {
   const { west, south, east, north } = area.bounds;
   const northWest = projectToMercator({ lat: north, lon: west });
   const southEast = projectToMercator({ lat: south, lon: east });

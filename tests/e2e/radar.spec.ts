@@ -1,0 +1,65 @@
+import { OSLO } from '../support/factories';
+import { expect, test } from './support/app';
+import { scrubTimeline, waitForRadar } from './support/radar';
+
+/** Resolves to the next `count` offsets that the timeline shows, in minutes. */
+async function recordOffsets(page, count) {
+  const valueTexts = await page.getByRole('slider').evaluate(
+    (slider, expectedCount) =>
+      new Promise((resolve) => {
+        const texts = [];
+        new MutationObserver(() => {
+          texts.push(slider.getAttribute('aria-valuetext'));
+          if (texts.length === expectedCount) resolve(texts);
+        }).observe(slider, { attributeFilter: ['aria-valuetext'] });
+      }),
+    count,
+  );
+  return valueTexts.map((text) => (text.startsWith('now') ? 0 : parseInt(text.replace('−', '-'))));
+}
+
+function getRequestedCrops(page) {
+  return page.evaluate(() => [
+    ...new Set(
+      globalThis.nieseloDev.services.requestedUrls.flatMap((url) =>
+        new URL(url).searchParams.getAll('bbox'),
+      ),
+    ),
+  ]);
+}
+
+test.slow();
+
+test.describe('a place within radar coverage', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launch({ path: '/radar', scenario: { weather: 'rainSoon' } });
+    await waitForRadar(page);
+  });
+
+  test('acceptance 6: playback advances from −60 to +120 min and loops', async ({ page }) => {
+    const offsets = recordOffsets(page, 39);
+    await page.getByRole('button', { name: 'Play' }).tap();
+    const fullLoop = Array.from({ length: 37 }, (_, index) => -60 + 5 * index);
+    expect(await offsets).toEqual([...fullLoop, -60, -55]);
+  });
+
+  test('acceptance 6: scrubbing to +30 shows "+30 min"', async ({ app, page }) => {
+    await scrubTimeline(app, page, 30);
+    await expect(page.getByText('+30 min')).toBeVisible();
+    await expect(page.getByText('14:45 · forecast')).toBeVisible();
+  });
+
+  test('dragging the map requests another crop', async ({ app, page }) => {
+    await app.startTouch({ x: 60, y: 200 });
+    await app.moveTouch({ x: 260, y: 400 });
+    await app.endTouch();
+    await expect.poll(() => getRequestedCrops(page)).toHaveLength(2);
+  });
+});
+
+test('acceptance 7: a place outside coverage shows the coverage banner', async ({ app, page }) => {
+  await app.launch({ places: [OSLO] });
+  await app.openTab('Radar');
+  await waitForRadar(page);
+  await expect(page.getByText('Radar covers Germany and neighbouring regions only')).toBeVisible();
+});
