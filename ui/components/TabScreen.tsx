@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_GAP, MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { EdgeFade } from './EdgeFade';
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 
@@ -22,7 +23,7 @@ export function TabScreen({
   children,
   ...scrollViewProps
 }: TabScreenProps): ReactNode {
-  const { contentInsets } = useLayout();
+  const { contentInsets, isLandscape } = useLayout();
   const statusBarHeight = useSafeAreaInsets().top;
   return (
     <View style={[styles.screen, { paddingTop: statusBarHeight }]}>
@@ -51,6 +52,7 @@ export function TabScreen({
           {children}
         </View>
       </ScrollView>
+      {!isLandscape && <EdgeFade edge="bottom" height={contentInsets.bottom - CARD_GAP} />}
     </View>
   );
 }
