@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getDistanceKm } from '../../../core/places/coordinates';
 import { findGridCell, FULL_GRID, getCropSize, unprojectFromGrid } from '../../../core/radar/grid';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { roundToDecimals } from '../../../core/math';
 import { convertFromSi, convertToSi, UNIT_DEFINITIONS } from '../../../core/units/units';

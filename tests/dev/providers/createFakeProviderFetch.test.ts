@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../../core/time/duration';
 import { WEATHER_PRESETS } from '../../../dev/scenario';
