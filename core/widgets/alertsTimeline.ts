@@ -1,5 +1,11 @@
-import { evaluateRule, getActiveAlerts, type ActiveAlert } from '../alerts/evaluateRule';
-import { MAX_FORECAST_AGE_MS } from '../forecast/forecast';
+import {
+  evaluateRule,
+  FORECAST_WINDOW_HOURS,
+  getActiveAlerts,
+  type ActiveAlert,
+} from '../alerts/evaluateRule';
+import { MAX_FORECAST_AGE_MS, selectHours } from '../forecast/forecast';
+import type { PlaceWeather } from '../forecast/placeWeather';
 import { MAX_RADAR_AGE_MS, RADAR_STEP_MS, selectUpcomingSteps } from '../radar/nowcast';
 import { sumFirstHour } from '../radar/rainOutlook';
 import { HOUR_MS, type Timestamp } from '../time/duration';
@@ -72,10 +78,19 @@ function getChangeTimes({ weather: { forecast, nowcast }, interval }: PlaceConte
   ];
 }
 
+/** Spares each rule from sampling the whole forecast for every entry. */
+function limitToRuleWindow({ forecast, nowcast }: PlaceWeather, now: Timestamp): PlaceWeather {
+  const end = now + FORECAST_WINDOW_HOURS * HOUR_MS;
+  return {
+    nowcast,
+    forecast: forecast && { ...forecast, hours: selectHours(forecast.hours, now, end) },
+  };
+}
+
 export function buildAlertsTimeline(context: PlaceContext): Timeline<WidgetAlerts> {
   const { rules, weather, formatter, interval } = context;
   return buildTimeline(interval, getChangeTimes(context), (now) => {
-    const alerts = getActiveAlerts(rules, weather, now);
+    const alerts = getActiveAlerts(rules, limitToRuleWindow(weather, now), now);
     if (alerts.length === 0) return describeNoAlerts(now, context);
     return {
       items: alerts.map((alert) => formatAlert(alert, now, context)),

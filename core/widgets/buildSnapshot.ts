@@ -9,6 +9,7 @@ import { HOUR_MS, type Timestamp } from '../time/duration';
 import { buildAlertsTimeline } from './alertsTimeline';
 import { buildConditionsTimeline } from './conditionsTimeline';
 import { buildDataAgeTimeline } from './dataAgeTimeline';
+import { memoizeTranslations } from './memoizeTranslations';
 import { buildMeteogram } from './meteogram';
 import type { PlaceContext, PlaceData } from './placeContext';
 import { buildRainTimeline } from './rainTimeline';
@@ -70,12 +71,16 @@ export function appendPlace(
   formatter: Formatter,
 ): WidgetSnapshot {
   const interval = { start: snapshot.createdAt, end: snapshot.createdAt + TIMELINE_DURATION_MS };
+  const context = { ...data, interval, formatter: memoizeTranslations(formatter) };
   const alertTemplates = Object.fromEntries(
-    data.rules.map((rule) => [rule.id, createAlertTemplate(rule.type, data.place, formatter)]),
+    data.rules.map((rule) => [
+      rule.id,
+      createAlertTemplate(rule.type, data.place, context.formatter),
+    ]),
   );
   return {
     ...snapshot,
-    places: [...snapshot.places, buildPlace({ ...data, formatter, interval })],
+    places: [...snapshot.places, buildPlace(context)],
     alertTemplates: { ...snapshot.alertTemplates, ...alertTemplates },
   };
 }

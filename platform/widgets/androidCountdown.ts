@@ -11,12 +11,9 @@ import type { NotificationText } from '../../core/services/push';
 import type { Unsubscribe } from '../../core/services/system';
 import { PALETTES } from '../../theme';
 import { systemClock } from '../clock';
-import { readLastSentAt, recordPush } from './countdownHistory';
 
 /** The drawable that the config plugin of expo-notifications generates. */
 const SMALL_ICON = 'notification_icon';
-
-let lastPresentation: Promise<unknown> = Promise.resolve();
 
 /** Undefined for a notification that is not a countdown. */
 function getCountdownPush(notification: Notification | undefined): AlertPush | undefined {
@@ -59,26 +56,15 @@ async function displayCountdown(push: AlertPush, { title, body }: NotificationTe
   });
 }
 
-async function applyPush(push: AlertPush, text: NotificationText): Promise<void> {
-  const lastSentAt = await readLastSentAt(push.eventId);
-  if (lastSentAt !== null && Date.parse(push.sentAt) < lastSentAt) return;
-  if (push.action === 'end') {
-    await notifyKit.cancelDisplayedNotification(push.eventId);
-  } else {
-    const isDisplayed = (await getDisplayedCountdowns()).some(
-      ({ eventId }) => eventId === push.eventId,
-    );
-    // A countdown that has ended, or that the user has dismissed, does not return.
-    if (isDisplayed || lastSentAt === null) await displayCountdown(push, text);
+/** Starts, updates or ends the countdown of `push.eventId`. The caller drops overtaken pushes. */
+export async function presentCountdown(push: AlertPush, text: NotificationText): Promise<void> {
+  if (push.action === 'end') return notifyKit.cancelDisplayedNotification(push.eventId);
+  if (push.action === 'update') {
+    // A countdown that the user has dismissed does not return.
+    const countdowns = await getDisplayedCountdowns();
+    if (!countdowns.some(({ eventId }) => eventId === push.eventId)) return;
   }
-  await recordPush(push);
-}
-
-/** Starts, updates or ends the countdown of `push.eventId`. Pushes may arrive in any order. */
-export function presentCountdown(push: AlertPush, text: NotificationText): Promise<void> {
-  const presentation = lastPresentation.then(() => applyPush(push, text));
-  lastPresentation = Promise.allSettled([presentation]);
-  return presentation;
+  await displayCountdown(push, text);
 }
 
 async function dismissCountdownsExcept(ruleIds: readonly string[]): Promise<void> {

@@ -10,7 +10,7 @@ import { Button } from '../components/Button';
 import { Centered } from '../components/Centered';
 import { IconTile } from '../components/IconTile';
 import { MessageCard } from '../components/MessageCard';
-import { StackScreen } from '../components/StackScreen';
+import { Page } from '../components/Page';
 import { WidgetPlaceOptions } from './WidgetPlaceOptions';
 
 /** Android opens this screen in an activity of its own, without a navigator. */
@@ -32,7 +32,7 @@ export function WidgetPlacePicker({
 
   return (
     <SafeAreaProvider style={{ backgroundColor: palette.background }}>
-      <StackScreen title={t('widgets.picker.title')} isModal onClose={onCancel}>
+      <Page title={t('widgets.picker.title')} isModal onClose={onCancel}>
         {status === 'failed' && (
           <Banner icon={WarningIcon} title={t('widgets.picker.saveFailed')} />
         )}
@@ -53,7 +53,7 @@ export function WidgetPlacePicker({
             </MessageCard>
           </Centered>
         )}
-      </StackScreen>
+      </Page>
     </SafeAreaProvider>
   );
 }
