@@ -5,6 +5,9 @@ import type { RadarMapProps } from '../../core/services/radarMap';
 import { registerBaseMapProtocols } from './baseMapProtocols';
 import { createBrowserMapStyle } from './browserMapStyle';
 
+/** Hidden images are added in batches, because each redraw is slow without a GPU. */
+const IMAGE_DEBOUNCE_MS = 100;
+
 const CONTAINER_STYLE = {
   position: 'absolute',
   inset: 0,
@@ -50,6 +53,12 @@ export function BrowserRadarMap({
     onCameraChange({ center: { lat, lon: lng }, zoom: map.getZoom() });
   });
 
+  const applyStyle = useEffectEvent(() => {
+    // maplibre-gl applies only the difference from the current style.
+    const style = createBrowserMapStyle({ colors, language, marker, images, visibleImageId });
+    loadedMap?.setStyle(style, { validate: false });
+  });
+
   useEffect(() => {
     if (!containerRef.current) return;
     const map = createMap(containerRef.current, getTargetCamera());
@@ -58,11 +67,12 @@ export function BrowserRadarMap({
     return () => map.remove();
   }, []);
 
+  useEffect(() => applyStyle(), [loadedMap, colors, language, marker, visibleImageId]);
+
   useEffect(() => {
-    // maplibre-gl applies only the difference from the current style.
-    const style = createBrowserMapStyle({ colors, language, marker, images, visibleImageId });
-    loadedMap?.setStyle(style, { validate: false });
-  }, [loadedMap, colors, language, marker, images, visibleImageId]);
+    const timer = setTimeout(applyStyle, IMAGE_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [images]);
 
   useEffect(() => {
     loadedMap?.easeTo({ ...toCameraOptions(targetCamera), duration: cameraAnimationMs });

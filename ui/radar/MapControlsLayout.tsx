@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { EdgeFade } from '../components/EdgeFade';
 import { PlaceSwitcher } from '../places/PlaceSwitcher';
-import { MapScrim } from './MapScrim';
 import { useRadarLayout } from './useRadarLayout';
 
-/** The bottom scrim ends behind the card. */
-const BOTTOM_SCRIM_OVERLAP = 140;
+/** The bottom fade ends behind the card. */
+const BOTTOM_FADE_OVERLAP = 140;
 
 interface MapControlsLayoutProps {
   notices: ReactNode;
@@ -19,8 +19,8 @@ export function MapControlsLayout({ notices, children }: MapControlsLayoutProps)
   const { insets, isLandscape, controlsWidth } = useRadarLayout();
   return (
     <>
-      <MapScrim edge="top" height={insets.top + MIN_TOUCH_SIZE + SPACING.xl} />
-      {!isLandscape && <MapScrim edge="bottom" height={insets.bottom + BOTTOM_SCRIM_OVERLAP} />}
+      <EdgeFade edge="top" height={insets.top + MIN_TOUCH_SIZE + SPACING.xl} />
+      {!isLandscape && <EdgeFade edge="bottom" height={insets.bottom + BOTTOM_FADE_OVERLAP} />}
       <View style={[styles.layout, insets]}>
         <PlaceSwitcher />
         <View style={[styles.body, isLandscape && styles.landscapeBody]}>

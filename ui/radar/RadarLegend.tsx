@@ -7,6 +7,7 @@ import { Card } from '../components/Card';
 import { MapText } from './MapText';
 
 const SWATCH_HEIGHT = 7;
+const LABEL_FONT_SIZE = 11;
 
 export const RadarLegend = memo(function RadarLegend(): ReactNode {
   const { radarClasses } = usePalette();
@@ -65,6 +66,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: SWATCH_HEIGHT / 2,
     borderBottomRightRadius: SWATCH_HEIGHT / 2,
   },
-  limit: { minWidth: 21, paddingRight: 3 },
-  unit: { marginLeft: SPACING.xs },
+  limit: { minWidth: 18, paddingRight: 5, fontSize: LABEL_FONT_SIZE },
+  unit: { marginLeft: SPACING.xs, fontSize: LABEL_FONT_SIZE },
 });

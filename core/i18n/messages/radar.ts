@@ -41,7 +41,7 @@ export const radarMessages = defineMessages({
     loading: 'Radar wird geladen',
     unavailable: 'Radar nicht verfügbar, neu laden',
     delayed: 'Das Radar ist verspätet',
-    outsideCoverage: 'Das Radar deckt nur Deutschland und angrenzende Regionen ab',
+    outsideCoverage: 'Radar nur für Deutschland und Nachbarregionen',
     showCoverage: 'Radargebiet zeigen',
     credits: 'Datenbasis: DWD · GeoNames · Natural Earth',
   },

@@ -7,7 +7,7 @@ import type { GridCrop } from '../grid';
 const MAX_ZLIB_OVERHEAD_BYTES = 1024;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
-export function decodeBase64(text: string): Uint8Array {
+function decodeBase64(text: string): Uint8Array {
   const binary = atob(text);
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);

@@ -7,12 +7,16 @@ export async function waitForFrames(page) {
 }
 
 export async function waitForMap(page) {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await expect(page.getByTestId('radar-map')).toHaveAttribute('data-idle', 'true');
 }
 
 export async function waitForRadar(page) {
-  await waitForFrames(page);
-  await waitForMap(page);
+  // A change of colour scheme can start loading again after the first check.
+  do {
+    await waitForFrames(page);
+    await waitForMap(page);
+  } while (await page.getByRole('progressbar').isVisible());
 }
 
 /** Drags the timeline's thumb from "now" to `offsetMinutes`. */
