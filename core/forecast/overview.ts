@@ -1,5 +1,5 @@
 import type { Place } from '../places/place';
-import { DAY_MS, HOUR_MS, type Timestamp } from '../time/duration';
+import { floorToInterval, HOUR_MS, type Timestamp } from '../time/duration';
 import { findDayAt, groupByDay, type ForecastDay } from './days';
 import { selectHours, type Forecast, type ForecastHour } from './forecast';
 
@@ -38,10 +38,11 @@ export function createForecastOverview(
   return { place, now, forecast, currentHour, days, today: findDayAt(days, now), week };
 }
 
-/** The days of the list, each with only its periods of the next `dayCount` × 24 hours. */
-export function selectListDays({ days, now }: ForecastOverview, dayCount: number): ForecastDay[] {
+/** The days of the list, each with only its periods of the next `hourCount` hours. */
+export function selectListDays({ days, now }: ForecastOverview, hourCount: number): ForecastDay[] {
+  const end = floorToInterval(now, HOUR_MS) + hourCount * HOUR_MS;
   return days
-    .map((day) => ({ ...day, hours: selectHours(day.hours, now, now + dayCount * DAY_MS) }))
+    .map((day) => ({ ...day, hours: selectHours(day.hours, now, end) }))
     .filter((day) => day.hours.length > 0);
 }
 

@@ -13,6 +13,7 @@ import { createLanes, type ChartLanes } from './lanes';
 const AXIS_FONT_SIZE = 11;
 export const VALUE_AXIS_WIDTH = 34;
 const MIN_HOUR_LABEL_GAP = 8;
+const MAX_HOUR_LABEL_COUNT = 17;
 /** Larger labels would leave no room for the data; the readout and the list scale further. */
 const MAX_CHART_TEXT_SCALE = 1.3;
 const HOUR_LABEL_STEPS = [1, 2, 3, 6, 12];
@@ -61,7 +62,10 @@ export function createChartContext(input: MeteogramInput): ChartContext {
   const hourWidth = toX(interval.start + HOUR_MS);
 
   const widestHourLabel = input.formatter.locale.uses24HourClock ? '00' : '10 AM';
-  const minLabelDistance = estimateTextWidth(widestHourLabel, axisFontSize) + MIN_HOUR_LABEL_GAP;
+  const minLabelDistance = Math.max(
+    estimateTextWidth(widestHourLabel, axisFontSize) + MIN_HOUR_LABEL_GAP,
+    plotWidth / MAX_HOUR_LABEL_COUNT,
+  );
   const hourLabelStep = HOUR_LABEL_STEPS.find((step) => step * hourWidth >= minLabelDistance);
   return {
     ...input,

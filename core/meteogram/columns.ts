@@ -7,6 +7,8 @@ import { getVisibleSpan, type ChartContext } from './chartContext';
 
 const COLUMN_HOURS = [1, 2, 3, 4, 6];
 const MIN_COLUMN_WIDTH = 21;
+/** One for every six hours of a week. More would crowd a tablet's chart. */
+const MAX_COLUMN_COUNT = 28;
 const SYMBOL_GAP = 2.5;
 
 /** One weather symbol and one wind arrow, which stand for the same few hours or day. */
@@ -46,8 +48,11 @@ export function createColumns(
   context: ChartContext,
   nights: readonly TimeInterval[],
 ): ChartColumn[] {
-  const { hourWidth, lanes, visibleHours } = context;
-  const columnHours = COLUMN_HOURS.find((hourCount) => hourCount * hourWidth >= MIN_COLUMN_WIDTH);
+  const { hourWidth, lanes, plotWidth, visibleHours } = context;
+  const columnHours = COLUMN_HOURS.find((hourCount) => {
+    const width = hourCount * hourWidth;
+    return width >= MIN_COLUMN_WIDTH && Math.round(plotWidth / width) <= MAX_COLUMN_COUNT;
+  });
   const periods: ColumnPeriod[] = columnHours
     ? createHourPeriods(context, columnHours * HOUR_MS, nights)
     : groupByDay(context.hours, context.place.timeZone);

@@ -1,13 +1,14 @@
 import type { ChartContext } from './chartContext';
 import type { SeriesPoint } from './curves';
 
-/** An extreme is unsurpassed for just over half a day on both sides: one high and low a day. */
-const EXTREME_RADIUS_HOURS = 12.5;
-/** A smaller rise or dip is not worth a label. */
-const MIN_PROMINENCE_C = 1;
+/** An extreme is unsurpassed this long on both sides, which leaves one high and low a day. */
+const EXTREME_RADIUS_HOURS = 9.5;
+const MIN_PROMINENCE_C = 1.5;
 
 export interface TemperatureExtreme extends SeriesPoint {
   kind: 'high' | 'low';
+  /** False for a rise or dip that is too small for a label. */
+  isProminent: boolean;
 }
 
 /** The overall extreme, then the local ones. Of equal values the earliest counts. */
@@ -20,19 +21,16 @@ function findExtremes(
   const rankedPoints = [...series].sort(
     (left, right) => sign * (right.value - left.value) || left.x - right.x,
   );
-
-  function isLocalExtreme(point: SeriesPoint): boolean {
+  return rankedPoints.flatMap((point, rank) => {
+    if (rank === 0) return { ...point, kind, isProminent: true };
     const isNear = ({ x }: SeriesPoint): boolean => Math.abs(x - point.x) <= radius;
-    // The curve continues beyond its last point.
-    if (point === series.at(-1) || rankedPoints.find(isNear) !== point) return false;
-    return series
+    // The curve continues beyond its last point, so that is no turning point.
+    if (point === series.at(-1) || rankedPoints.find(isNear) !== point) return [];
+    const isProminent = series
       .filter(isNear)
       .some(({ value }) => Math.abs(value - point.value) >= MIN_PROMINENCE_C);
-  }
-
-  return rankedPoints
-    .filter((point, rank) => rank === 0 || isLocalExtreme(point))
-    .map((point) => ({ ...point, kind }));
+    return { ...point, kind, isProminent };
+  });
 }
 
 export function findTemperatureExtremes(

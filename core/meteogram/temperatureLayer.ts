@@ -78,7 +78,12 @@ export function createTemperatureLayer(context: ChartContext): TemperatureLayer 
     linePath: createLinePath(series, toY),
     areaPath: createAreaPath(series, toY, () => bottom),
     freezingY: Math.min(...valuesC) < 0 ? Math.max(top, toY(0)) : bottom,
-    labels: createTemperatureLabels(context, series, extremes, toY),
+    labels: createTemperatureLabels(
+      context,
+      series,
+      extremes.filter(({ isProminent }) => isProminent),
+      toY,
+    ),
     thresholds: thresholds.map(({ tempC, color }) => {
       const text = context.formatter.formatDegrees(tempC);
       return createThresholdLabel(context, { text, centerY: toY(tempC), color });

@@ -40,7 +40,7 @@ const LOADED_STATES = {
   snow: { scenario: { weather: 'snow' } },
   storm: { scenario: { weather: 'storm' } },
   heat: { scenario: { weather: 'heat' } },
-  'outside-coverage': { places: [NEW_YORK] },
+  'outside-coverage': { places: [NEW_YORK], rules: [] },
   'range-12h': { settings: { chartRange: '12h' } },
   'range-7d': { settings: WEEK_RANGE },
   list: { settings: LIST_VIEW },

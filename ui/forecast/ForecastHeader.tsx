@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCondition } from '../../core/forecast/condition';
-import type { ForecastOverview } from '../../core/forecast/overview';
-import { formatPlaceName, type Place } from '../../core/places/place';
+import { getCurrentSymbol } from '../../core/forecast/currentSymbol';
+import type { ForecastDay } from '../../core/forecast/days';
+import { formatPlaceName } from '../../core/places/place';
 import { getUtcOffsetMs } from '../../core/time/zonedTime';
+import type { HomeState } from '../../state/forecast/useHomeState';
 import { useFormatter, useNow } from '../../state/hooks';
 import { SPACING } from '../../theme';
 import { Text } from '../components/Text';
 import { WeatherSymbol } from '../components/WeatherSymbol';
+import { SkeletonBlock } from './SkeletonBlock';
 import { useHomeLayout } from './useHomeLayout';
 
 /** A longer name is set smaller, so that it rarely needs a second line. */
@@ -15,15 +18,16 @@ const MAX_TITLE_LENGTH = 12;
 /** No-break spaces and a word joiner keep the high and the low on one line. */
 const HIGH_LOW_SEPARATOR = '\u00a0/\u2060\u00a0';
 
-function ConditionLine({
-  overview: { currentHour, today },
-}: {
-  overview: ForecastOverview;
-}): ReactNode {
+interface ConditionLineProps {
+  symbolCode: string;
+  today: ForecastDay | undefined;
+}
+
+function ConditionLine({ symbolCode, today }: ConditionLineProps): ReactNode {
   const formatter = useFormatter();
   return (
     <Text variant="detail" color="textSecondary">
-      {formatCondition(currentHour.symbol, formatter)}
+      {formatCondition(symbolCode, formatter)}
       {today && (
         <>
           {'\u00a0· '}
@@ -51,14 +55,13 @@ function LocalTime({ timeZone }: { timeZone: string }): ReactNode {
   );
 }
 
-interface ForecastHeaderProps {
-  place: Place;
-  overview: ForecastOverview | null;
-}
-
-export function ForecastHeader({ place, overview }: ForecastHeaderProps): ReactNode {
+export function ForecastHeader({ home }: { home: HomeState }): ReactNode {
+  const { place, weather, overview, failure } = home;
+  const now = useNow();
   const formatter = useFormatter();
   const name = formatPlaceName(place, formatter);
+  const symbolCode = overview ? getCurrentSymbol(overview.currentHour, weather, now) : '';
+  const isLoading = !overview && !failure;
   const isInline = useHomeLayout().density !== 'stacked';
   return (
     <View style={[styles.header, isInline && styles.row]}>
@@ -66,12 +69,14 @@ export function ForecastHeader({ place, overview }: ForecastHeaderProps): ReactN
         <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
           {name}
         </Text>
-        {overview && <ConditionLine overview={overview} />}
+        {overview && <ConditionLine symbolCode={symbolCode} today={overview.today} />}
+        {isLoading && <SkeletonBlock width={128} height={14} />}
         <LocalTime timeZone={place.timeZone} />
       </View>
+      {isLoading && <SkeletonBlock width={112} height={52} />}
       {overview && (
         <View style={[styles.row, styles.current]}>
-          <WeatherSymbol symbolCode={overview.currentHour.symbol} size={48} />
+          <WeatherSymbol symbolCode={symbolCode} size={48} />
           <Text testID="current-temperature" variant="display">
             {formatter.formatDegrees(overview.currentHour.tempC)}
           </Text>
@@ -84,6 +89,6 @@ export function ForecastHeader({ place, overview }: ForecastHeaderProps): ReactN
 const styles = StyleSheet.create({
   header: { minHeight: 58, paddingHorizontal: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  inlineTexts: { flex: 1, justifyContent: 'center' },
+  inlineTexts: { flex: 1, paddingTop: 2 },
   current: { alignItems: 'center' },
 });

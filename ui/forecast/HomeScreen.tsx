@@ -21,7 +21,7 @@ function PlaceForecast({ place }: { place: Place }): ReactNode {
   const home = useHomeState(place);
   const scrollViewRef = useRef<ScrollView>(null);
   const { selectionStore, highlightHour } = useHourHighlight(place.id, scrollViewRef);
-  const Content = useHomeLayout().isExpanded ? WideHome : NarrowHome;
+  const Content = useHomeLayout().usesWideLayout ? WideHome : NarrowHome;
   useScrollToTop(scrollViewRef);
 
   return (

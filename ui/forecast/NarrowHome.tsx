@@ -24,7 +24,7 @@ interface NarrowHomeProps {
 
 /** One column, in which the chart takes the height that is left above the tab bar. */
 export function NarrowHome({ home, alertsCard }: NarrowHomeProps): ReactNode {
-  const { place, overview } = home;
+  const { overview } = home;
   const { viewportHeight } = useHomeLayout();
   const ForecastCard = useSettings().forecastView === 'chart' ? ChartCard : ListCard;
   return (
@@ -34,7 +34,7 @@ export function NarrowHome({ home, alertsCard }: NarrowHomeProps): ReactNode {
       >
         <PlaceSwitcher />
         <View style={styles.header}>
-          <ForecastHeader place={place} overview={overview} />
+          <ForecastHeader home={home} />
         </View>
         <StatusBanner home={home} />
         <RainCard home={home} />

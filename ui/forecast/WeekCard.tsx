@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   inlineRow: { flexDirection: 'row' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   inlineSummary: { width: '51%' },
-  name: { minWidth: '32%' },
+  name: { minWidth: '36%' },
 });

@@ -26,7 +26,7 @@ interface WideHomeProps {
 
 /** The chart across the full width, above the list and a side column. */
 export function WideHome({ home, alertsCard }: WideHomeProps): ReactNode {
-  const { place, overview } = home;
+  const { overview } = home;
   const { hasTwoColumns, viewportHeight } = useHomeLayout();
   const isChartView = useSettings().forecastView === 'chart';
   const chartStyle = {
@@ -37,7 +37,7 @@ export function WideHome({ home, alertsCard }: WideHomeProps): ReactNode {
     <>
       <View style={styles.headerRow}>
         <View style={styles.header}>
-          <ForecastHeader place={place} overview={overview} />
+          <ForecastHeader home={home} />
         </View>
         <View style={styles.sentence}>
           <RainCard home={home} />

@@ -16,7 +16,7 @@ type ReadoutPosition = 'belowControls' | 'betweenControls' | 'sideColumn';
 
 export interface HomeLayout {
   /** The header is beside the rain sentence, and the places are in a panel. */
-  isExpanded: boolean;
+  usesWideLayout: boolean;
   hasTwoColumns: boolean;
   /** A phone in landscape. */
   isShort: boolean;
@@ -49,7 +49,7 @@ export function useHomeLayout(): HomeLayout {
   const cardWidth = isWide ? (contentWidth - CARD_GAP) / 2 : contentWidth;
   const isShort = isLandscape && height <= MAX_SHORT_WINDOW_HEIGHT;
   return {
-    isExpanded: isWide || isLandscape,
+    usesWideLayout: isWide || isLandscape,
     hasTwoColumns: isWide,
     isShort,
     viewportHeight: height - contentInsets.top - contentInsets.bottom,

@@ -22,7 +22,7 @@ interface HourHighlight {
   highlightHour: (time: Timestamp) => void;
 }
 
-/** Owns the chart's selection, which lasts until `placeId` changes, and applies `HomeParams`. */
+/** Owns the chart's selection and applies `HomeParams`. Another `placeId` starts at the top, at rest. */
 export function useHourHighlight(
   placeId: string,
   scrollViewRef: RefObject<ScrollView | null>,
@@ -48,7 +48,10 @@ export function useHourHighlight(
     [runtime, selectionStore, scrollViewRef, isAnimated],
   );
 
-  useEffect(() => selectionStore.setState(EMPTY_SELECTION), [selectionStore, placeId]);
+  useEffect(() => {
+    selectionStore.setState(EMPTY_SELECTION);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [selectionStore, scrollViewRef, placeId]);
 
   useEffect(() => {
     if (linkedTime === undefined) return;

@@ -35,7 +35,7 @@ export const forecastMessages = defineMessages({
     },
     status: {
       offline: 'You are offline',
-      requestFailed: 'The weather service is not responding',
+      requestFailed: 'The last update failed',
       loading: 'Looking for a newer forecast',
     },
     updateFailed: 'The forecast could not be updated',
@@ -82,7 +82,7 @@ export const forecastMessages = defineMessages({
     },
     status: {
       offline: 'Du bist offline',
-      requestFailed: 'Der Wetterdienst antwortet nicht',
+      requestFailed: 'Abruf fehlgeschlagen',
       loading: 'Neue Vorhersage wird geladen',
     },
     updateFailed: 'Die Vorhersage konnte nicht aktualisiert werden',

@@ -13,8 +13,8 @@ import { useHomeLayout } from '../useHomeLayout';
 import { columnStyles } from './columnStyles';
 import { DaySection } from './DaySection';
 
-const PREVIEW_DAY_COUNT = 1;
-const FULL_DAY_COUNT = 7;
+const PREVIEW_HOUR_COUNT = 18;
+const FULL_HOUR_COUNT = 7 * 24;
 
 function ColumnHeaders(): ReactNode {
   const { t, units } = useFormatter();
@@ -32,7 +32,13 @@ function ColumnHeaders(): ReactNode {
   return (
     <View aria-hidden style={[columnStyles.row, styles.columnHeaders]}>
       {headers.map(({ text, style }) => (
-        <Text key={text} variant="caption" color="textSecondary" numberOfLines={1} style={style}>
+        <Text
+          key={text}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={[style, styles.columnHeader]}
+        >
           {text}
         </Text>
       ))}
@@ -42,19 +48,19 @@ function ColumnHeaders(): ReactNode {
 
 interface ListCardProps {
   overview: ForecastOverview;
-  /** Lists only the next 24 hours and has no view toggle, for use below the chart. */
+  /** Lists only the next hours and has no view toggle, for use below the chart. */
   isPreview?: boolean;
 }
 
 export const ListCard = memo(function ListCard({ overview, isPreview }: ListCardProps): ReactNode {
   const { t } = useFormatter();
   const { density } = useHomeLayout();
-  // The first 24 hours fill the screen at once; the rest follows in a background render.
-  const dayCount = useDeferredValue(
-    isPreview ? PREVIEW_DAY_COUNT : FULL_DAY_COUNT,
-    PREVIEW_DAY_COUNT,
+  // The first hours fill the screen at once; the rest follows in a background render.
+  const hourCount = useDeferredValue(
+    isPreview ? PREVIEW_HOUR_COUNT : FULL_HOUR_COUNT,
+    PREVIEW_HOUR_COUNT,
   );
-  const days = selectListDays(overview, dayCount);
+  const days = selectListDays(overview, hourCount);
   const hasEstimatedGusts = days.some((day) => day.hours.some((hour) => hour.isGustEstimated));
   return (
     <Card isPadded={false} style={styles.card}>
@@ -87,6 +93,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   columnHeaders: { paddingTop: 2, paddingBottom: 6 },
+  columnHeader: { fontSize: 11 },
   windHeader: { textAlign: 'right' },
   footnote: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });
