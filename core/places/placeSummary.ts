@@ -1,12 +1,20 @@
 import { formatCondition } from '../forecast/condition';
-import { isForecastStale } from '../forecast/forecast';
+import { isForecastStale, type Forecast } from '../forecast/forecast';
 import { createForecastOverview, type ForecastOverview } from '../forecast/overview';
 import type { PlaceWeather } from '../forecast/placeWeather';
 import type { Formatter } from '../i18n/formatter';
 import { getRainOutlook } from '../radar/rainOutlook';
 import { formatRainSentence } from '../radar/rainSentence';
-import type { Timestamp } from '../time/duration';
+import { floorToInterval, HOUR_MS, type Timestamp } from '../time/duration';
 import type { Place } from './place';
+
+const UPCOMING_HOUR_OFFSETS = [3, 6, 9, 12];
+
+export interface UpcomingHour {
+  time: string;
+  symbolCode: string;
+  temperature: string;
+}
 
 interface CurrentWeather {
   temperature: string;
@@ -59,4 +67,21 @@ export function getPlaceSummary(
     isRainNear: outlook?.kind === 'starting' || outlook?.kind === 'raining',
     isStale: false,
   };
+}
+
+/** Every third of the next 12 hours. */
+export function getUpcomingHours(
+  place: Place,
+  forecast: Forecast | null,
+  now: Timestamp,
+  { formatTime, formatDegrees }: Formatter,
+): UpcomingHour[] {
+  const currentHourStart = floorToInterval(now, HOUR_MS);
+  return (forecast?.hours ?? [])
+    .filter(({ time }) => UPCOMING_HOUR_OFFSETS.includes((time - currentHourStart) / HOUR_MS))
+    .map((hour) => ({
+      time: formatTime(hour.time, place.timeZone),
+      symbolCode: hour.symbol,
+      temperature: formatDegrees(hour.tempC),
+    }));
 }

@@ -11,14 +11,14 @@ import { useMeasuredSize } from '../components/useMeasuredSize';
 
 /** In a lower window the tagline is smaller, so that the buttons fit without scrolling. */
 const TALL_WINDOW_MIN_HEIGHT = 800;
-/** The illustration with its margin. */
-const ARTWORK_HEIGHT = 124;
+/** The illustration at scale 1, with its vertical margin. */
+const ARTWORK_SIZE = { width: 320, height: 124 };
 const MIN_ARTWORK_SCALE = 0.5;
 
-/** Shrinks to the height that is left, and is omitted when that is too little. */
+/** Scales to the space that is left, and is omitted when that is too little. */
 function Artwork(): ReactNode {
-  const { height, onLayout } = useMeasuredSize();
-  const scale = Math.min(1, height / ARTWORK_HEIGHT);
+  const { width, height, onLayout } = useMeasuredSize();
+  const scale = Math.min(Math.max(1, width / ARTWORK_SIZE.width), height / ARTWORK_SIZE.height);
   return (
     <View style={styles.artworkArea} onLayout={onLayout}>
       {scale >= MIN_ARTWORK_SCALE && (

@@ -20,16 +20,17 @@ interface CurrentConditionsProps {
 export function CurrentConditions({ summary, size }: CurrentConditionsProps): ReactNode {
   const { current, isStale } = summary;
   const { symbolSize, variant, minWidth } = SIZES[size];
+  if (!current) return null;
   return (
     <View style={styles.conditions}>
-      {current && <WeatherSymbol symbolCode={current.symbolCode} size={symbolSize} />}
+      <WeatherSymbol symbolCode={current.symbolCode} size={symbolSize} />
       <Text
         variant={variant}
-        color={current && !isStale ? 'textPrimary' : 'textSecondary'}
-        aria-label={current ? `${current.condition}, ${current.temperature}` : undefined}
+        color={isStale ? 'textSecondary' : 'textPrimary'}
+        aria-label={`${current.condition}, ${current.temperature}`}
         style={[styles.temperature, { minWidth }]}
       >
-        {current?.temperature ?? '–°'}
+        {current.temperature}
       </Text>
     </View>
   );

@@ -12,8 +12,8 @@ export const onboardingMessages = defineMessages({
   de: {
     appName: 'Nieselo',
     tagline: 'Die Woche auf einen Blick. Erfahre von Regen, Frost und Wind, bevor sie da sind.',
-    privacyTitle: 'Ohne Konto, Werbung und Tracking',
-    privacyMessage: 'Unser Server speichert nur, was deine Warnungen brauchen.',
+    privacyTitle: 'Kein Konto, kein Tracking',
+    privacyMessage: 'Keine Werbung. Online liegt nur, was Warnungen brauchen.',
     units: 'Deine Einheiten',
     searchPlace: 'Ort suchen',
   },

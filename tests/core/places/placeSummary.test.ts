@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
-import { getPlaceSummary } from '../../../core/places/placeSummary';
+import { getPlaceSummary, getUpcomingHours } from '../../../core/places/placeSummary';
 import { HOUR_MS } from '../../../core/time/duration';
 import {
   createForecast,
   createNowcast,
   createTestFormatter,
   MUNICH,
+  NEW_YORK,
   NOW,
 } from '../../support/factories';
 
@@ -48,4 +49,15 @@ it('gives the age of a stale forecast instead of a claim about rain', () => {
 
 it('has no parts without data', () => {
   expect(summarizeWeather({})).toMatchObject({ current: null, sentence: null });
+});
+
+it('lists every third upcoming hour in the time zone of the place', () => {
+  const forecast = createForecast(Array.from({ length: 24 }, (_, index) => ({ tempC: index })));
+  const hours = getUpcomingHours(NEW_YORK, forecast, NOW, createTestFormatter());
+  expect(hours.map(({ time, temperature }) => `${time} ${temperature}`)).toEqual([
+    '11:00 3°',
+    '14:00 6°',
+    '17:00 9°',
+    '20:00 12°',
+  ]);
 });

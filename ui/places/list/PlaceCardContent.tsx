@@ -1,27 +1,89 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/places/place';
-import { useFormatter } from '../../../state/hooks';
+import { getUpcomingHours } from '../../../core/places/placeSummary';
+import { useFormatter, useNow } from '../../../state/hooks';
 import { SPACING } from '../../../theme';
 import { AlertCountBadge } from '../../alerts/AlertCountBadge';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../components/useLayout';
 import { CurrentConditions } from '../CurrentConditions';
 import { PlaceSentence } from '../PlaceSentence';
-import { usePlaceRowData } from '../usePlaceRowData';
+import { usePlaceRowData, type PlaceRowData } from '../usePlaceRowData';
+import { UpcomingHours } from './UpcomingHours';
 
-function HighAndLow({ high, low }: { high: string; low: string }): ReactNode {
-  const { t } = useFormatter();
+/** A longer name is set smaller. */
+const MAX_LARGE_NAME_LENGTH = 14;
+/** In a narrower window the alert badge needs the whole line. */
+const HIGH_AND_LOW_MIN_WIDTH = 360;
+
+interface ContentProps {
+  place: Place;
+  rowData: PlaceRowData;
+}
+
+function NameAndSentence({ rowData }: { rowData: PlaceRowData }): ReactNode {
+  const variant = rowData.name.length > MAX_LARGE_NAME_LENGTH ? 'body' : 'reading';
   return (
-    <Text variant="detail" color="textSecondary" aria-label={t('places.highAndLow', { high, low })}>
+    <>
+      <Text testID="place-name" variant={variant} weight="bold" maxFontSizeMultiplier={1.6}>
+        {rowData.name}
+      </Text>
+      <PlaceSentence summary={rowData} />
+    </>
+  );
+}
+
+function HighAndLow({ rowData }: { rowData: PlaceRowData }): ReactNode {
+  const { t } = useFormatter();
+  const today = rowData.current?.today;
+  if (!today || rowData.isStale) return null;
+  return (
+    <Text variant="detail" color="textSecondary" aria-label={t('places.highAndLow', today)}>
       <Text variant="label" color="temperatureHigh">
-        {high}
+        {today.high}
       </Text>
       {' / '}
       <Text variant="label" color="temperatureLow">
-        {low}
+        {today.low}
       </Text>
     </Text>
+  );
+}
+
+function StackedContent({ place, rowData }: ContentProps): ReactNode {
+  return (
+    <View style={styles.main}>
+      <NameAndSentence rowData={rowData} />
+      <CurrentConditions summary={rowData} size="large" />
+      <AlertCountBadge place={place} weather={rowData.weather} />
+    </View>
+  );
+}
+
+function InlineContent({ place, rowData }: ContentProps): ReactNode {
+  const formatter = useFormatter();
+  const now = useNow();
+  const { width, isWide } = useLayout();
+  const { forecast } = rowData.weather;
+  return (
+    <>
+      <View style={styles.main}>
+        <View style={styles.line}>
+          <View style={styles.leading}>
+            <NameAndSentence rowData={rowData} />
+          </View>
+          <CurrentConditions summary={rowData} size="large" />
+        </View>
+        <View style={styles.line}>
+          <View style={styles.leading}>
+            <AlertCountBadge place={place} weather={rowData.weather} />
+          </View>
+          {width >= HIGH_AND_LOW_MIN_WIDTH && <HighAndLow rowData={rowData} />}
+        </View>
+      </View>
+      {isWide && <UpcomingHours hours={getUpcomingHours(place, forecast, now, formatter)} />}
+    </>
   );
 }
 
@@ -32,34 +94,17 @@ export const PlaceCardContent = memo(function PlaceCardContent({
   place: Place;
 }): ReactNode {
   const rowData = usePlaceRowData(place);
-  const { hasLargeText } = useLayout();
-  const lineStyle = hasLargeText ? styles.stackedLine : styles.line;
-  const leadingStyle = !hasLargeText && styles.leading;
-  const today = rowData.current?.today;
+  const Content = useLayout().hasLargeText ? StackedContent : InlineContent;
   return (
     <View style={styles.content}>
-      <View style={lineStyle}>
-        <View style={leadingStyle}>
-          <Text testID="place-name" variant="reading">
-            {rowData.name}
-          </Text>
-          <PlaceSentence summary={rowData} />
-        </View>
-        <CurrentConditions summary={rowData} size="large" />
-      </View>
-      <View style={lineStyle}>
-        <View style={leadingStyle}>
-          <AlertCountBadge place={place} weather={rowData.weather} />
-        </View>
-        {today && !rowData.isStale && !hasLargeText && <HighAndLow {...today} />}
-      </View>
+      <Content place={place} rowData={rowData} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 7, paddingVertical: 14, paddingRight: SPACING.lg },
+  content: { flex: 1, flexDirection: 'row', paddingVertical: 14 },
+  main: { flex: 1, gap: 7, paddingRight: SPACING.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  stackedLine: { gap: SPACING.xs },
   leading: { flex: 1 },
 });

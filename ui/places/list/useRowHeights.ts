@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { CARD_GAP } from '../../../theme';
 
-/** That of a card with single lines at the default text size. It applies until the first layout. */
+/** The height of a card with single lines at the default text size. Used until its layout. */
 const ESTIMATED_CARD_HEIGHT = 102;
 
 export interface RowHeights {
