@@ -16,7 +16,7 @@ export interface AlertsController extends Pick<RegistrationSync, 'syncState' | '
   deleteRegistration(): Promise<void>;
 }
 
-/** The server sends no "end" for a deleted rule, and cannot for a pause that it has not received. */
+/** The server sends no "end" for a deleted rule, nor for a pause that it has not received. */
 async function endObsoleteActivities(runtime: BaseRuntime): Promise<void> {
   const { liveActivities, logger } = runtime.services;
   await runtime.ready;

@@ -1,21 +1,20 @@
 import { createRule, createUuid, HAMBURG, MUNICH, NOW } from '../support/factories';
 import { startAlertServer } from './support/alertServer';
-import { test as appTest, expect } from './support/app';
+import { expect, test } from './support/app';
 
-/** The real server on its own database. It and the app both see −3 °C in the coming night. */
-const test = appTest.extend({
-  server: async ({}, runTest) => {
-    const server = await startAlertServer();
-    await server.setScenario(NOW, { weather: 'frost' });
-    await runTest(server);
-    await server.stop();
-  },
-  launchApp: async ({ app, server }, runTest) => {
-    await runTest((options) =>
-      app.launch({ serverUrl: server.url, scenario: { weather: 'frost' }, ...options }),
-    );
-  },
+/** The real server, on its own database per test. It and the app both see −3 °C tonight. */
+let server;
+
+test.beforeEach(async () => {
+  server = await startAlertServer();
+  await server.setScenario(NOW, { weather: 'frost' });
 });
+
+test.afterEach(() => server.stop());
+
+async function launchWithServer(app, options) {
+  await app.launch({ serverUrl: server.url, scenario: { weather: 'frost' }, ...options });
+}
 
 async function openPlace(page, name) {
   await page.getByTestId('place-card').filter({ hasText: name }).tap();
@@ -28,19 +27,18 @@ async function addFrostRule(page, thresholdText) {
   await page.getByRole('button', { name: 'Save alert' }).tap();
 }
 
-async function waitForPushToken(server) {
+async function waitForPushToken() {
   await expect.poll(server.readDevices).toMatchObject([{ pushToken: expect.any(String) }]);
 }
 
 test('check 8: a frost rule sends one notification, and a second evaluation none', async ({
-  launchApp,
+  app,
   page,
-  server,
 }) => {
-  await launchApp({ path: '/places' });
+  await launchWithServer(app, { path: '/places' });
   await openPlace(page, 'Munich');
   await addFrostRule(page, '-2');
-  await waitForPushToken(server);
+  await waitForPushToken();
 
   await server.evaluateRules();
   expect(server.getPushes()).toMatchObject([
@@ -50,14 +48,10 @@ test('check 8: a frost rule sends one notification, and a second evaluation none
   expect(server.getPushes()).toHaveLength(1);
 });
 
-test('check 9: a paused rule sends no notification until it is resumed', async ({
-  launchApp,
-  page,
-  server,
-}) => {
-  await launchApp({ path: `/place/${MUNICH.id}` });
+test('check 9: a paused rule sends no notification until it is resumed', async ({ app, page }) => {
+  await launchWithServer(app, { path: `/place/${MUNICH.id}` });
   await addFrostRule(page, '-2');
-  await waitForPushToken(server);
+  await waitForPushToken();
   const ruleSwitch = page.getByRole('switch', { name: 'Frost at −2 °C or below' });
 
   await ruleSwitch.tap();
@@ -72,16 +66,15 @@ test('check 9: a paused rule sends no notification until it is resumed', async (
 });
 
 test('check 11: a deleted place with two rules leaves Places and the server', async ({
-  launchApp,
+  app,
   page,
-  server,
 }) => {
   const rules = [
     createRule(),
     createRule({ id: createUuid(102), type: 'heat', threshold: 30 }),
     createRule({ id: createUuid(103), placeId: HAMBURG.id }),
   ];
-  await launchApp({ path: '/places', places: [MUNICH, HAMBURG], rules });
+  await launchWithServer(app, { path: '/places', places: [MUNICH, HAMBURG], rules });
   await expect.poll(server.readRules).toHaveLength(3);
 
   await openPlace(page, 'Munich');
@@ -94,14 +87,17 @@ test('check 11: a deleted place with two rules leaves Places and the server', as
 });
 
 test('a tapped notification opens its place with the trigger hour highlighted', async ({
-  launchApp,
+  app,
   page,
-  server,
 }) => {
-  await launchApp({ path: '/places', places: [MUNICH, HAMBURG], selectedPlaceId: HAMBURG.id });
+  await launchWithServer(app, {
+    path: '/places',
+    places: [MUNICH, HAMBURG],
+    selectedPlaceId: HAMBURG.id,
+  });
   await openPlace(page, 'Munich');
   await addFrostRule(page, '−2');
-  await waitForPushToken(server);
+  await waitForPushToken();
   await server.evaluateRules();
 
   await page.evaluate(
@@ -114,13 +110,8 @@ test('a tapped notification opens its place with the trigger hour highlighted', 
   await expect(page.getByTestId('crosshair')).toBeVisible();
 });
 
-test('a rule saved offline is labelled until it reaches the server', async ({
-  app,
-  launchApp,
-  page,
-  server,
-}) => {
-  await launchApp({ path: `/place/${MUNICH.id}`, isOnline: false });
+test('a rule saved offline is labelled until it reaches the server', async ({ app, page }) => {
+  await launchWithServer(app, { path: `/place/${MUNICH.id}`, isOnline: false });
   await addFrostRule(page, '-2,5');
   const ruleRow = page.getByRole('button', { name: /^Frost at −2.5/ });
   await expect(ruleRow).toContainText('Not synced yet');
@@ -131,12 +122,8 @@ test('a rule saved offline is labelled until it reaches the server', async ({
   expect(await server.readRules()).toMatchObject([{ threshold: -2.5 }]);
 });
 
-test('deleting the last rule removes the device from the server', async ({
-  launchApp,
-  page,
-  server,
-}) => {
-  await launchApp({ path: `/place/${MUNICH.id}`, rules: [createRule()] });
+test('deleting the last rule removes the device from the server', async ({ app, page }) => {
+  await launchWithServer(app, { path: `/place/${MUNICH.id}`, rules: [createRule()] });
   await expect.poll(server.readDevices).toHaveLength(1);
 
   await page.getByRole('button', { name: /^Frost at/ }).tap();

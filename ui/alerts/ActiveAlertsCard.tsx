@@ -1,7 +1,8 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   formatActiveAlert,
   formatRuleTitle,
@@ -16,10 +17,12 @@ import type { Place } from '../../core/places/place';
 import type { Timestamp } from '../../core/time/duration';
 import { useDeliveryIssues } from '../../state/alerts/useDeliveryIssues';
 import { useFormatter, useRules } from '../../state/hooks';
-import { usePalette } from '../../theme';
+import { SPACING, usePalette } from '../../theme';
 import { ALERT_TYPE_ICONS } from '../components/alertTypeIcons';
+import { Card } from '../components/Card';
+import { Divider } from '../components/Divider';
 import { Row } from '../components/Row';
-import { RowGroup } from '../components/RowGroup';
+import { SectionLabel } from '../components/SectionLabel';
 import { ALERT_TYPE_COLORS, DELIVERY_ISSUE_ICONS } from './alertAppearance';
 import { openPlaceDetail, openRuleEditor } from './alertRoutes';
 import { useAlertContext } from './useAlertContext';
@@ -83,22 +86,29 @@ export function ActiveAlertsCard({
   const rules = useRules(place.id);
   const alerts = getActiveAlerts(rules, weather, now);
   return (
-    <RowGroup label={alerts.length > 0 ? formatter.t('alerts.card.heading') : undefined}>
+    <Card isPadded={false}>
+      {alerts.length > 0 && (
+        <SectionLabel style={styles.heading}>{formatter.t('alerts.card.heading')}</SectionLabel>
+      )}
       {alerts.map((alert) => (
-        <Row
-          key={alert.rule.id}
-          icon={ALERT_TYPE_ICONS[alert.rule.type]}
-          iconColor={ALERT_TYPE_COLORS[alert.rule.type]}
-          title={formatRuleTitle(alert.rule, formatter)}
-          subtitle={<WarningText>{formatActiveAlert(alert, context)}</WarningText>}
-          onPress={() => onSelectTime(alert.match.triggeredFor)}
-        />
+        <Fragment key={alert.rule.id}>
+          <Row
+            icon={ALERT_TYPE_ICONS[alert.rule.type]}
+            iconColor={ALERT_TYPE_COLORS[alert.rule.type]}
+            title={formatRuleTitle(alert.rule, formatter)}
+            subtitle={<WarningText>{formatActiveAlert(alert, context)}</WarningText>}
+            onPress={() => onSelectTime(alert.match.triggeredFor)}
+          />
+          <Divider inset={SPACING.lg} />
+        </Fragment>
       ))}
       {rules.length === 0 ? (
         <InvitationRow placeId={place.id} />
       ) : (
         <SummaryRow rules={rules} context={context} />
       )}
-    </RowGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { margin: SPACING.lg, marginBottom: 0 } });

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -12,6 +12,8 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
+    // A tapped notification opens an empty link route above this screen, which would hide it.
+    if (!navigation.isFocused()) router.back();
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });

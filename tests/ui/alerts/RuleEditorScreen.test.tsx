@@ -1,7 +1,8 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
+  createPush,
   createRule,
   createUuid,
   IMPERIAL_UNITS,
@@ -225,6 +226,27 @@ describe('closing', () => {
     await pressControl('Close');
     await pressControl('Discard');
     expect(screen.getByText('Frost at −2 °C or below')).toBeVisible();
+  });
+});
+
+describe('a notification tap during an edit', () => {
+  async function tapPushWhileEditing() {
+    const app = await renderSavedRule();
+    typeThreshold('-7');
+    await act(() => app.services.push.tapPush(createPush()));
+    return app;
+  }
+
+  it('stays in the editor when the user keeps editing', async () => {
+    await tapPushWhileEditing();
+    await pressControl('Keep editing');
+    expect(getThresholdInput()).toHaveDisplayValue('-7');
+  });
+
+  it('opens the forecast when the user discards', async () => {
+    const { getPathname } = await tapPushWhileEditing();
+    await pressControl('Discard');
+    expect(getPathname()).toBe('/');
   });
 });
 
