@@ -5,14 +5,17 @@ import { listSwiftFiles } from '../../scripts/native/swiftSyntax';
 
 /** The ways in which the targets refer to a key of the String Catalog. */
 const KEY_PATTERN =
-  /(?:String\(localized: |@Parameter\(title: |(?:LocalizedStringResource|TypeDisplayRepresentation) = )"([^"]+)"/g;
+  /(?:String\(localized: |(?:@Parameter|DisplayRepresentation)\(title: |(?:LocalizedStringResource|TypeDisplayRepresentation) = )"([^"]+)"/g;
+const INTERPOLATION_PATTERN = /\\\(\w+\)/g;
 
 const { strings } = JSON.parse(readFileSync('targets/common/views/Localizable.xcstrings', 'utf8'));
 
 describe('String Catalog', () => {
   it('has exactly the keys that the Swift code uses', () => {
     const usedKeys = listSwiftFiles('targets').flatMap((filePath) =>
-      [...readFileSync(filePath, 'utf8').matchAll(KEY_PATTERN)].map(([, key]) => key),
+      [...readFileSync(filePath, 'utf8').matchAll(KEY_PATTERN)].map(([, key]) =>
+        key.replace(INTERPOLATION_PATTERN, '%@'),
+      ),
     );
     expect(new Set(Object.keys(strings))).toEqual(new Set(usedKeys));
   });
