@@ -15,7 +15,7 @@ export interface RowDrag {
   pinnedRowCount: number;
 }
 
-export interface DragPosition {
+interface DragPosition {
   /** The top of the dragged row within the list. */
   offset: number;
   dropIndex: number;

@@ -6,9 +6,9 @@ const MOVE_THRESHOLD_KM = 1;
 
 export type PermissionProblem = 'denied' | 'servicesOff';
 export type LocationProblem = PermissionProblem | 'noFix';
-export type PermissionState = LocationPermission['access'] | 'servicesOff' | 'approximate';
+type PermissionState = LocationPermission['access'] | 'servicesOff' | 'approximate';
 
-export interface TrackingConditions {
+interface TrackingConditions {
   isEnabled: boolean;
   isForeground: boolean;
   permission: LocationPermission;

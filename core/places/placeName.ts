@@ -1,6 +1,6 @@
 import { MAX_PLACE_NAME_LENGTH } from './place';
 
-export type PlaceNameError = 'empty' | 'tooLong';
+type PlaceNameError = 'empty' | 'tooLong';
 
 /** Trims `text` and collapses its whitespace. Every other character is kept literally. */
 export function normalizePlaceName(text: string): string {

@@ -1,4 +1,5 @@
 import { formatCondition } from '../forecast/condition';
+import { getCurrentSymbol } from '../forecast/currentSymbol';
 import { isForecastStale, type Forecast } from '../forecast/forecast';
 import { createForecastOverview, type ForecastOverview } from '../forecast/overview';
 import type { PlaceWeather } from '../forecast/placeWeather';
@@ -34,14 +35,16 @@ export interface PlaceSummary {
 }
 
 function formatCurrentWeather(
-  { currentHour, today }: ForecastOverview,
+  { currentHour, today, now }: ForecastOverview,
+  weather: PlaceWeather,
   formatter: Formatter,
 ): CurrentWeather {
   const { formatDegrees } = formatter;
+  const symbolCode = getCurrentSymbol(currentHour, weather, now);
   return {
     temperature: formatDegrees(currentHour.tempC),
-    symbolCode: currentHour.symbol,
-    condition: formatCondition(currentHour.symbol, formatter),
+    symbolCode,
+    condition: formatCondition(symbolCode, formatter),
     today: today && { high: formatDegrees(today.highC), low: formatDegrees(today.lowC) },
   };
 }
@@ -54,7 +57,7 @@ export function getPlaceSummary(
 ): PlaceSummary {
   const { forecast } = weather;
   const overview = forecast && createForecastOverview(place, forecast, now);
-  const current = overview && formatCurrentWeather(overview, formatter);
+  const current = overview && formatCurrentWeather(overview, weather, formatter);
 
   if (forecast && isForecastStale(forecast, now)) {
     const sentence = formatter.formatDataAge(now - forecast.fetchedAt);

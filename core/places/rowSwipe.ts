@@ -6,13 +6,13 @@ const FULL_SWIPE_FRACTION = 0.6;
 const PROJECTION_SECONDS = 0.1;
 
 /** Lengths are in points; `distance` and `velocity` are positive towards the left. */
-export interface Swipe {
+interface Swipe {
   distance: number;
   velocity: number;
   rowWidth: number;
 }
 
-export type SwipeOutcome = 'closed' | 'open' | 'committed';
+type SwipeOutcome = 'closed' | 'open' | 'committed';
 
 /** Velocity can open or close a row, but only distance commits, so a flick deletes nothing. */
 export function getSwipeOutcome({ distance, velocity, rowWidth }: Swipe): SwipeOutcome {

@@ -8,15 +8,15 @@ import { useRuntime } from '../RuntimeProvider';
 const DEBOUNCE_MS = 400;
 const SEARCH_QUERY_SCOPE = 'placeSearch';
 
-export type SearchFailure = 'offline' | 'rateLimited' | 'serviceError';
+type SearchFailure = 'offline' | 'rateLimited' | 'serviceError';
 
-export type SearchState =
+type SearchState =
   | { status: 'loading' }
   | { status: 'failed'; failure: SearchFailure }
   /** `query` is the one that `candidates` answer; it can be older than the typed text. */
   | { status: 'answered'; query: string; candidates: PlaceCandidate[] };
 
-export interface PlaceSearch {
+interface PlaceSearch {
   state: SearchState;
   retrySearch: () => void;
 }

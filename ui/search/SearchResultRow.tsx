@@ -1,3 +1,4 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { RADIUS, SPACING, usePalette } from '../../theme';
 import { EmphasizedText } from '../components/EmphasizedText';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
+import { useLayout } from '../components/useLayout';
 
 interface SearchResultRowProps {
   candidate: PlaceCandidate;
@@ -19,6 +21,14 @@ interface SearchResultRowProps {
 function SavedTag(): ReactNode {
   const palette = usePalette();
   const { t } = useFormatter();
+  const { hasLargeText } = useLayout();
+  if (hasLargeText) {
+    return (
+      <View role="img" aria-label={t('search.saved')}>
+        <CheckIcon size={20} weight="bold" color={palette.primary} />
+      </View>
+    );
+  }
   return (
     <View style={[styles.tag, { backgroundColor: palette.primarySoft }]}>
       <Text variant="caption" weight="semibold" color="primary" maxFontSizeMultiplier={1.3}>

@@ -61,8 +61,8 @@ function AboutSection(): ReactNode {
 export function SettingsScreen(): ReactNode {
   const { version } = useServices().config;
   const { t } = useFormatter();
-  const { isWide, hasLargeText } = useLayout();
-  const hasTwoColumns = isWide && !hasLargeText;
+  const { isWide, isLandscape, hasLargeText } = useLayout();
+  const hasTwoColumns = isWide && isLandscape && !hasLargeText;
   const columnStyle = [styles.sections, hasTwoColumns && styles.column];
   return (
     <TabScreen title={t('common.tabs.settings')} isFullWidth={hasTwoColumns}>

@@ -18,7 +18,7 @@ export const searchMessages = defineMessages({
     },
     noResults: {
       title: 'No place found for “{{query}}”',
-      message: 'Check the spelling, or try the nearest larger town.',
+      message: 'Check the spelling, or search for the nearest larger town.',
     },
     offline: {
       title: 'Search needs a connection',
@@ -30,7 +30,7 @@ export const searchMessages = defineMessages({
     },
     serviceError: {
       title: 'Search is not available',
-      message: 'The place search did not answer. Please try again.',
+      message: 'The place search did not answer. Please try again in a moment.',
     },
   },
   de: {

@@ -32,6 +32,14 @@ it('names the start of near rain without its amount', () => {
   });
 });
 
+it('shows no rain symbol before the radar sees rain', () => {
+  const weather = {
+    forecast: createForecast([{ symbol: 'rain' }]),
+    nowcast: createNowcast([0, 0, 0.4]),
+  };
+  expect(summarizeWeather(weather).current.symbolCode).toBe('cloudy');
+});
+
 it('uses the forecast sentence without a nowcast', () => {
   expect(summarizeWeather({ forecast: createForecast([{}, {}]) })).toMatchObject({
     sentence: 'Forecast: no rain in the next hour',
