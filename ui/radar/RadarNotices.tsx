@@ -2,7 +2,7 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../core/places/coordinates';
 import { isInRadarCoverage } from '../../core/radar/coverage';
 import { isRadarRunStale } from '../../core/radar/nowcast';
@@ -11,7 +11,7 @@ import type { RadarOverlay } from '../../state/radar/useRadarOverlay';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { prefetchPlaceWeather } from '../../state/weather/placeWeather';
 import { usePlaceWeather } from '../../state/weather/usePlaceWeather';
-import { SPACING, usePalette } from '../../theme';
+import { RADIUS, SPACING, usePalette } from '../../theme';
 import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
 import { FadeIn } from '../components/FadeIn';
@@ -50,22 +50,30 @@ export function RadarNotices({ place, status, onRetry }: RadarNoticesProps): Rea
   }
 
   return (
-    <View aria-live="polite" style={styles.notices}>
-      {!isInRadarCoverage(place) && (
-        <Banner icon={BroadcastIcon} title={t('radar.outsideCoverage')} />
-      )}
-      {status === 'failed' && (
-        <Touchable aria-label={t('radar.unavailable')} onPress={retryRadar}>
-          <Banner icon={ArrowClockwiseIcon} title={t('radar.unavailable')} />
-        </Touchable>
-      )}
-      {isDelayed && (
-        <Banner
-          icon={ClockIcon}
-          title={t('radar.delayed')}
-          message={formatDataAge(now - nowcast.runTime)}
-        />
-      )}
+    <View style={styles.notices}>
+      {/* With large text, a banner can be taller than the space above the controls. */}
+      <ScrollView
+        aria-live="polite"
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.banners}
+      >
+        {!isInRadarCoverage(place) && (
+          <Banner icon={BroadcastIcon} title={t('radar.outsideCoverage')} />
+        )}
+        {status === 'failed' && (
+          <Touchable aria-label={t('radar.unavailable')} onPress={retryRadar}>
+            <Banner icon={ArrowClockwiseIcon} title={t('radar.unavailable')} />
+          </Touchable>
+        )}
+        {isDelayed && (
+          <Banner
+            icon={ClockIcon}
+            title={t('radar.delayed')}
+            message={formatDataAge(now - nowcast.runTime)}
+          />
+        )}
+      </ScrollView>
       {status === 'loading' && <LoadingNotice />}
     </View>
   );
@@ -76,9 +84,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    gap: SPACING.sm,
+    flexShrink: 1,
     pointerEvents: 'box-none',
   },
+  scrollView: { flexGrow: 0, borderRadius: RADIUS.card },
+  banners: { gap: SPACING.sm },
   loadingAnchor: { alignSelf: 'center', pointerEvents: 'none' },
   loading: {
     flexDirection: 'row',

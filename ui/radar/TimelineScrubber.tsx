@@ -76,7 +76,7 @@ export function TimelineScrubber({
       >
         <View style={styles.plot}>
           <RainBars slots={slots} />
-          <TimelineTrack slots={slots} selectedSlot={selectedSlot} width={width} />
+          {width > 0 && <TimelineTrack slots={slots} selectedSlot={selectedSlot} width={width} />}
           <View style={styles.note}>
             <MapText isCentered>{note}</MapText>
           </View>

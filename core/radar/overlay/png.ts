@@ -16,19 +16,12 @@ export interface IndexedImage {
   /** Even, so that each row fills whole bytes. */
   width: number;
   height: number;
-  /** Two colour indices per byte, which halves the work of the PNG checksums. */
+  /** Two colour indices per byte, the left one in the high bits. This halves the checksum work. */
   pixels: Uint8Array;
 }
 
 export function createIndexedImage(width: number, height: number): IndexedImage {
   return { width, height, pixels: new Uint8Array((width * height) / 2) };
-}
-
-/** The pixel must still have colour index 0. */
-export function setPixel(pixels: Uint8Array, pixelIndex: number, colorIndex: number): void {
-  const byteIndex = pixelIndex >> 1;
-  const bits = pixelIndex & 1 ? colorIndex : colorIndex << BIT_DEPTH;
-  pixels[byteIndex] = (pixels[byteIndex] ?? 0) | bits;
 }
 
 function computeCrc(bytes: Uint8Array): number {

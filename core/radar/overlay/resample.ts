@@ -1,6 +1,5 @@
 import { RADAR_STEPS_PER_HOUR, RADAR_UNITS_PER_MM } from '../nowcast';
 import { getRainClass, RAIN_CLASS_RATES, toHourlyRate } from '../rainClasses';
-import { setPixel } from './png';
 import { FRACTION_BITS, FRACTION_SCALE, type SampleTable } from './sampleTable';
 
 const HEAVIEST_CLASS = RAIN_CLASS_RATES.length;
@@ -12,13 +11,17 @@ const CLASSES_BY_VALUE = Uint8Array.from({ length: HEAVIEST_CLASS_MIN_VALUE }, (
   getRainClass(toHourlyRate(value / RADAR_UNITS_PER_MM)),
 );
 
-/** Gives each pixel the rain class of its nearest cell. */
+/** Gives each pixel of an `IndexedImage` the rain class of its nearest cell. */
 export function drawNearestCells(pixels: Uint8Array, cells: Uint16Array, table: SampleTable): void {
   const { cellIndices } = table;
   const pixelCount = cellIndices.length;
-  for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex++) {
-    const value = cells[cellIndices[pixelIndex] ?? 0];
-    if (value) setPixel(pixels, pixelIndex, CLASSES_BY_VALUE[value] ?? HEAVIEST_CLASS);
+  for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex += 2) {
+    const leftValue = cells[cellIndices[pixelIndex] ?? 0] ?? 0;
+    const rightValue = cells[cellIndices[pixelIndex + 1] ?? 0] ?? 0;
+    if (leftValue + rightValue === 0) continue;
+    const leftClass = CLASSES_BY_VALUE[leftValue] ?? HEAVIEST_CLASS;
+    const rightClass = CLASSES_BY_VALUE[rightValue] ?? HEAVIEST_CLASS;
+    pixels[pixelIndex >> 1] = (leftClass << 4) | rightClass;
   }
 }
 
@@ -44,6 +47,9 @@ export function drawInterpolatedCells(
     const south = southWest * FRACTION_SCALE + (southEast - southWest) * columnFraction;
     const scaledValue = north * FRACTION_SCALE + (south - north) * (rowFractions[pixelIndex] ?? 0);
     const value = (scaledValue + roundingOffset) >> (2 * FRACTION_BITS);
-    setPixel(pixels, pixelIndex, CLASSES_BY_VALUE[value] ?? HEAVIEST_CLASS);
+    const rainClass = CLASSES_BY_VALUE[value] ?? HEAVIEST_CLASS;
+    const byteIndex = pixelIndex >> 1;
+    const isLeftPixel = pixelIndex % 2 === 0;
+    pixels[byteIndex] = isLeftPixel ? rainClass << 4 : (pixels[byteIndex] ?? 0) | rainClass;
   }
 }

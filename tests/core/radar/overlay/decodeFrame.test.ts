@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { decodeFrame } from '../../../../core/radar/overlay/decodeFrame';
 import { compressCells } from '../../../support/radarFrames';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getCoordinatesAt, MAX_ZOOM, MIN_ZOOM } from '../../../../core/map/camera';
 import { isCoverageVisible, selectOverlayArea } from '../../../../core/radar/overlay/overlayArea';

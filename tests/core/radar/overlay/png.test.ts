@@ -1,13 +1,10 @@
 import { crc32 } from 'node:zlib';
 import { expect, it } from 'vitest';
-import { createIndexedImage, encodePng, setPixel } from '../../../../core/radar/overlay/png';
+import { encodePng } from '../../../../core/radar/overlay/png';
 import { readPngChunks, readPngRows } from '../../../support/radarFrames';
 
 function createPng() {
-  const image = createIndexedImage(4, 2);
-  setPixel(image.pixels, 0, 1);
-  setPixel(image.pixels, 1, 2);
-  setPixel(image.pixels, 7, 2);
+  const image = { width: 4, height: 2, pixels: Uint8Array.of(0x12, 0x00, 0x00, 0x02) };
   return encodePng(image, ['#BFE9F8', '#4A0B45']);
 }
 
