@@ -100,8 +100,7 @@ function toChangeTable(changes: readonly FiringChange[]): SQL {
     "eventId" uuid, "ruleKey" bigint, type alert_type, threshold float8)`;
 }
 
-const stateColumns = sql`triggered_for, ends_at, value, is_estimated, is_in_window,
-  is_data_missing, rain_profile`;
+const stateColumns = sql`triggered_for, ends_at, value, is_estimated, is_in_window, is_data_missing`;
 const stateValues = sql`to_timestamp("triggeredFor" / ${SECOND_MS}),
   to_timestamp("endsAt" / ${SECOND_MS}), change.value, "isEstimated", "isInWindow",
   "isDataMissing"`;
@@ -127,7 +126,8 @@ async function updateEvents(
 ): Promise<void> {
   await transaction.execute(sql`
     update alert_events
-    set (${stateColumns}) = (${stateValues}, coalesce("rainProfile", rain_profile)),
+    set (${stateColumns}) = (${stateValues}),
+      rain_profile = coalesce("rainProfile", rain_profile),
       push_due_at = ${getPushDueAtAfterChange(now)}
     from ${toChangeTable(changes)} ${joinUnchangedRule}
     where alert_events.id = "eventId"`);
@@ -140,7 +140,7 @@ async function insertEvents(
   now: Timestamp,
 ): Promise<void> {
   await transaction.execute(sql`
-    insert into alert_events (${stateColumns}, rule_key, push_due_at)
+    insert into alert_events (${stateColumns}, rain_profile, rule_key, push_due_at)
     select ${stateValues}, "rainProfile", "ruleKey", ${toIsoString(now)}
     from ${toChangeTable(changes)} ${joinUnchangedRule}
     on conflict (rule_key) where state <> 'resolved' do nothing`);

@@ -1,5 +1,6 @@
-import { once } from 'node:events';
+import { addAbortListener } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { HOUR_MS } from '../../../core/time/duration';
 import { radarState } from '../../../server/database/schema';
 import { createUuid, HAMBURG, MUNICH } from '../../support/factories';
 import {
@@ -24,7 +25,8 @@ function waitForPushCount(server, pushCount) {
 
 /** A task that runs until the scheduler stops. */
 function createEndlessTask() {
-  return { name: 'endless', intervalMs: 20, run: vi.fn((_, signal) => once(signal, 'abort')) };
+  const run = vi.fn((_, signal) => new Promise((resolve) => addAbortListener(signal, resolve)));
+  return { name: 'endless', intervalMs: 20, run };
 }
 
 describe('the scheduler', () => {
@@ -146,6 +148,26 @@ describe('a database restart', () => {
     await server.register();
 
     await waitForPushCount(server, 1);
+  });
+
+  it('does not stop the workers when several jobs finish during it', async () => {
+    const { proxy, server } = await startServerBehindProxy();
+    const jobFinishers = [];
+    const run = vi.fn(() => new Promise((finishJob) => jobFinishers.push(finishJob)));
+    const taskNames = ['first', 'second', 'third', 'fourth'];
+    server.startScheduler(taskNames.map((name) => ({ name, intervalMs: HOUR_MS, run })));
+    await waitUntil(() => expect(jobFinishers).toHaveLength(4));
+    run.mockResolvedValue();
+
+    proxy.beginOutage();
+    for (const finishJob of jobFinishers) {
+      server.logLines.length = 0;
+      finishJob();
+      await waitUntil(() => expect(server.logLines.join()).toContain('Failed to complete jobs'));
+    }
+    proxy.endOutage();
+
+    await waitUntil(() => expect(run).toHaveBeenCalledTimes(8));
   });
 
   it('does not repeat a push that was in flight', async () => {
