@@ -1,9 +1,11 @@
 import { formatCondition } from '../forecast/condition';
+import { getCurrentSymbol } from '../forecast/currentSymbol';
 import { findDayAt, groupByDay, type ForecastDay } from '../forecast/days';
 import { findHourAt, type ForecastHour } from '../forecast/forecast';
 import type { Formatter } from '../i18n/formatter';
-import { HOUR_MS } from '../time/duration';
+import { HOUR_MS, type Timestamp } from '../time/duration';
 import type { PlaceContext } from './placeContext';
+import { getRadarChangeTimes, getValidNowcast } from './radarValidity';
 import type { WidgetConditions } from './snapshot';
 import { buildTimeline, getStepTimes, type Timeline } from './timeline';
 
@@ -26,19 +28,28 @@ function formatConditions(
   };
 }
 
-export function buildConditionsTimeline({
-  place,
-  weather,
-  formatter,
-  interval,
-}: PlaceContext): Timeline<WidgetConditions> {
+function getWidgetSymbol(hour: ForecastHour, now: Timestamp, context: PlaceContext): string {
+  const validNowcast = getValidNowcast(context, now);
+  // Replacing `runTime` lifts the app's shorter age limit, so the symbol agrees with the rain text.
+  const nowcast = validNowcast && { ...validNowcast, runTime: now };
+  return getCurrentSymbol(hour, { ...context.weather, nowcast }, now);
+}
+
+export function buildConditionsTimeline(context: PlaceContext): Timeline<WidgetConditions> {
+  const { place, weather, formatter, interval } = context;
   const hours = weather.forecast?.hours ?? [];
   const days = groupByDay(hours, place.timeZone);
-  // In zones with a half-hour offset, a day starts within a forecast hour.
-  const changeTimes = [...getStepTimes(interval, HOUR_MS), ...days.map((day) => day.start)];
+  const changeTimes = [
+    ...getStepTimes(interval, HOUR_MS),
+    ...getRadarChangeTimes(context),
+    // In zones with a half-hour offset, a day starts within a forecast hour.
+    ...days.map((day) => day.start),
+  ];
   return buildTimeline(interval, changeTimes, (now) => {
     const hour = findHourAt(hours, now);
     const day = findDayAt(days, now);
-    return hour && day ? formatConditions(hour, day, formatter) : null;
+    if (!hour || !day) return null;
+    const symbol = getWidgetSymbol(hour, now, context);
+    return formatConditions({ ...hour, symbol }, day, formatter);
   });
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../../../core/time/duration';
 import {
+  createNowcast,
   createPlace,
   GERMAN_LOCALE,
   IMPERIAL_UNITS,
@@ -44,6 +45,24 @@ describe('the conditions timeline', () => {
   it('changes the day within a forecast hour in a zone with a half-hour offset', () => {
     const place = createPlace({ timeZone: 'Asia/Kolkata' });
     expect(readConditions({ forecast, place }, '2027-04-12T00:00+05:30').low).toBe('−3°');
+  });
+
+  it('shows rain from the step at which the radar does', () => {
+    const nowcast = createNowcast([0, 0, 0.5]);
+    expect(readConditions({ forecast, nowcast }, '2027-04-11T14:25+02:00')).toMatchObject({
+      symbol: 'rain',
+      condition: 'Rain',
+    });
+  });
+
+  it('follows the radar for as long as the rain text does', () => {
+    const nowcast = createNowcast(Array(25).fill(0.5));
+    expect(readConditions({ forecast, nowcast }, '2027-04-11T15:14+02:00').symbol).toBe('rain');
+  });
+
+  it("returns to the forecast's symbol when the radar run expires", () => {
+    const nowcast = createNowcast(Array(25).fill(0.5));
+    expect(readConditions({ forecast, nowcast }, '2027-04-11T15:15+02:00').symbol).toBe('cloudy');
   });
 
   it('converts to Fahrenheit', () => {

@@ -263,7 +263,7 @@ describe('the overview widget', () => {
     expect(getTexts(buildTree('Overview'))).toEqual([
       'Munich',
       '18°',
-      'Showers',
+      'Partly cloudy',
       '18°',
       '/',
       '10°',
@@ -273,12 +273,12 @@ describe('the overview widget', () => {
 
   it('describes itself to a screen reader', () => {
     expect(buildTree('Overview').props.accessibilityLabel).toBe(
-      'Munich. 18°. Showers. High 18°. Low 10°. Updated 14:15',
+      'Munich. 18°. Partly cloudy. High 18°. Low 10°. Updated 14:15',
     );
   });
 
   it('omits the condition at its smallest size', () => {
-    expect(getTexts(buildTree('Overview', SMALLEST_SIZE))).not.toContain('Showers');
+    expect(getTexts(buildTree('Overview', SMALLEST_SIZE))).not.toContain('Partly cloudy');
   });
 
   it.each([
