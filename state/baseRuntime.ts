@@ -39,6 +39,7 @@ export function createBaseRuntime(services: HeadlessServices): BaseRuntime {
     toast: null,
     undoableDeletion: null,
     pendingPath: null,
+    pendingHighlightTime: null,
   }));
 
   const userData = createPersistedStore({

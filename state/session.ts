@@ -28,4 +28,6 @@ export interface Session {
   undoableDeletion: PlaceDeletion | null;
   /** A route to open as soon as the navigator is mounted, such as that of a tapped push. */
   pendingPath: string | null;
+  /** A time that Home highlights as soon as it is mounted, such as a push's trigger hour. */
+  pendingHighlightTime: Timestamp | null;
 }

@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '../../core/time/duration';
 import { readRecording } from '../../dev/recordings';
 import { createPlace, NEW_YORK, OSLO } from './factories';
-
-export const FORECAST_PATH = '/weatherapi/locationforecast/2.0/complete';
+import { FORECAST_PATH } from './forecastResponse';
 
 const PLACES_BY_RECORDING = {
   'compact-cerdanyola-dst-20261020': createPlace({

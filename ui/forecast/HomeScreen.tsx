@@ -2,9 +2,11 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { RefreshControl, type ScrollView } from 'react-native';
 import type { Place } from '../../core/places/place';
+import { highlightHour } from '../../state/forecast/highlightHour';
 import { HourSelectionContext } from '../../state/forecast/hourSelection';
 import { useHomeState } from '../../state/forecast/useHomeState';
 import { useCurrentPlace, useFormatter } from '../../state/hooks';
+import { useRuntime } from '../../state/RuntimeProvider';
 import { usePalette } from '../../theme';
 import { ActiveAlertsCard } from '../alerts/ActiveAlertsCard';
 import { TabScreen } from '../components/TabScreen';
@@ -12,15 +14,16 @@ import { NoPlacesScreen } from '../places/NoPlacesScreen';
 import { ForecastFooter } from './ForecastFooter';
 import { NarrowHome } from './NarrowHome';
 import { useHomeLayout } from './useHomeLayout';
-import { useHourHighlight } from './useHourHighlight';
+import { useHourSelection } from './useHourSelection';
 import { WideHome } from './WideHome';
 
 /** Stays mounted when `place` changes, so that the chart keeps its size and draws at once. */
 function PlaceForecast({ place }: { place: Place }): ReactNode {
+  const runtime = useRuntime();
   const palette = usePalette();
   const home = useHomeState(place);
   const scrollViewRef = useRef<ScrollView>(null);
-  const { selectionStore, highlightHour } = useHourHighlight(place.id, scrollViewRef);
+  const selectionStore = useHourSelection(place.id, scrollViewRef);
   const Content = useHomeLayout().usesWideLayout ? WideHome : NarrowHome;
   useScrollToTop(scrollViewRef);
 
@@ -43,7 +46,11 @@ function PlaceForecast({ place }: { place: Place }): ReactNode {
         <Content
           home={home}
           alertsCard={
-            <ActiveAlertsCard place={place} weather={home.weather} onSelectTime={highlightHour} />
+            <ActiveAlertsCard
+              place={place}
+              weather={home.weather}
+              onSelectTime={(time) => highlightHour(runtime, time)}
+            />
           }
         />
         {home.overview && <ForecastFooter forecast={home.overview.forecast} />}
