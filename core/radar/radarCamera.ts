@@ -4,6 +4,9 @@ import type { Coordinates } from '../places/coordinates';
 
 /** About 260 km across a phone, so the rain of the next two hours is in view. */
 const PLACE_ZOOM = 6.3;
+/** At the phone's zoom, a tablet would download half of the grid. */
+const WIDE_PLACE_ZOOM = 6.8;
+const MIN_WIDE_WIDTH_PT = 600;
 const COVERAGE_NORTH_WEST: Coordinates = { lat: 55.3, lon: 5.2 };
 const COVERAGE_SOUTH_EAST: Coordinates = { lat: 46.9, lon: 15.7 };
 const COVERAGE_CENTER: Coordinates = { lat: 51.3, lon: 10.45 };
@@ -23,7 +26,8 @@ function createCamera(target: Coordinates, zoom: number, focusArea: FocusArea): 
 }
 
 export function getPlaceCamera(place: Coordinates, focusArea: FocusArea): Camera {
-  return createCamera(place, PLACE_ZOOM, focusArea);
+  const zoom = focusArea.width >= MIN_WIDE_WIDTH_PT ? WIDE_PLACE_ZOOM : PLACE_ZOOM;
+  return createCamera(place, zoom, focusArea);
 }
 
 /** Fits Germany into `focusArea`. */

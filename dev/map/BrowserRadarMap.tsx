@@ -5,8 +5,8 @@ import type { RadarMapProps } from '../../core/services/radarMap';
 import { registerBaseMapProtocols } from './baseMapProtocols';
 import { createBrowserMapStyle } from './browserMapStyle';
 
-/** Hidden images are added in batches, because each redraw is slow without a GPU. */
-const IMAGE_DEBOUNCE_MS = 100;
+/** Hidden images are added in batches; larger ones in browser tests, which draw without a GPU. */
+const IMAGE_DEBOUNCE_MS = navigator.webdriver ? 1500 : 100;
 
 const CONTAINER_STYLE = {
   position: 'absolute',

@@ -1,5 +1,5 @@
 import { DEVICES, expect, test } from '../e2e/support/app';
-import { scrubTimeline, waitForFrames, waitForMap, waitForRadar } from '../e2e/support/radar';
+import { scrubTimeline, waitForMap, waitForRadar } from '../e2e/support/radar';
 import {
   createPlace,
   GERMAN_LOCALE,
@@ -75,7 +75,12 @@ test('scrubbed', async ({ app, page }) => {
 
 test('playing', async ({ app, page }) => {
   await app.launch(DEFAULT_OPTIONS);
-  await waitForRadar(page);
-  await page.getByRole('button', { name: 'Play' }).tap();
-  await app.saveScreenshots('radar-playing', () => waitForFrames(page));
+  const pauseButton = page.getByRole('button', { name: 'Pause' });
+  await app.saveScreenshots('radar-playing', async () => {
+    // The map is never idle during playback.
+    if (await pauseButton.isVisible()) await pauseButton.tap();
+    await waitForRadar(page);
+    await page.getByRole('button', { name: 'Play' }).tap();
+    await expect(page.getByText('−60 min')).toBeHidden();
+  });
 });

@@ -1,7 +1,7 @@
 import { getTrackFraction } from '../../../core/radar/timeline';
 import { expect } from './app';
 
-export async function waitForFrames(page) {
+async function waitForFrames(page) {
   await expect(page.getByTestId('radar-map')).toBeVisible();
   await expect(page.getByRole('progressbar')).toBeHidden({ timeout: 120_000 });
 }
