@@ -1,7 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../components/Button';
-import { ConfirmationDialog } from './ConfirmationDialog';
+import { ConfirmationDialog } from '../components/ConfirmationDialog';
 
 interface DestructiveButtonProps {
   icon: Icon;

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useFormatter } from '../../state/hooks';
-import { ConfirmationDialog } from './ConfirmationDialog';
+import { ConfirmationDialog } from '../components/ConfirmationDialog';
 
 /** Asks before the screen closes with unsaved input, whether by button, swipe or Android's back. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {

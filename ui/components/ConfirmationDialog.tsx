@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../state/hooks';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import type { MessageCardProps } from './MessageCard';
 
-interface ConfirmationDialogProps {
-  title: string;
-  message: string;
+interface ConfirmationDialogProps extends Omit<MessageCardProps, 'children'> {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
@@ -14,16 +13,15 @@ interface ConfirmationDialogProps {
 
 /** Asks before a destructive action. */
 export function ConfirmationDialog({
-  title,
-  message,
   confirmLabel,
   cancelLabel,
   onConfirm,
   onCancel,
+  ...cardProps
 }: ConfirmationDialogProps): ReactNode {
   const { t } = useFormatter();
   return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
+    <Dialog {...cardProps} onDismiss={onCancel}>
       <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
       <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
     </Dialog>
