@@ -11,7 +11,7 @@ export function ForecastFooter({ forecast }: { forecast: Forecast }): ReactNode 
   const { t, formatDataAge } = useFormatter();
   const now = useNow();
   return (
-    <Touchable role="link" onPress={() => router.push('/data-sources')} style={styles.footer}>
+    <Touchable role="link" onPress={() => router.navigate('/data-sources')} style={styles.footer}>
       <Text variant="caption" color="textSecondary" isCentered>
         {formatDataAge(now - forecast.fetchedAt)}
       </Text>
