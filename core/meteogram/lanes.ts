@@ -24,7 +24,7 @@ export interface ChartLanes {
   hours: Lane;
 }
 
-export function createLane(top: number, height: number): Lane {
+function createLane(top: number, height: number): Lane {
   return { top, center: top + height / 2, bottom: top + height, height };
 }
 

@@ -43,7 +43,7 @@ function createCloudBandPath(context: ChartContext): string {
   );
 }
 
-/** `input.hours` must cover `input.now`. */
+/** At least one of `input.hours` must lie in `input.range`. */
 export function createMeteogram(input: MeteogramInput): MeteogramGeometry {
   const context = createChartContext(input);
   const nights = getNightIntervals(context.place, context.interval);

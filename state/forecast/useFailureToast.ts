@@ -6,9 +6,9 @@ import { showToast } from '../toast';
 export function useFailureToast(placeId: string, hasFailed: boolean): void {
   const runtime = useRuntime();
   useEffect(() => {
-    const { formatter, isOnline } = runtime.session.getState();
-    // Offline, the failure is expected and the banner explains it.
-    if (hasFailed && isOnline)
+    const { formatter, isOnline, toast } = runtime.session.getState();
+    // Offline, the banner explains the failure. A toast that offers "Undo" must not be replaced.
+    if (hasFailed && isOnline && !toast?.action)
       showToast(runtime, { message: formatter.t('forecast.updateFailed') });
   }, [runtime, placeId, hasFailed]);
 }

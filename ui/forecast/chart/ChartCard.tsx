@@ -53,7 +53,7 @@ export function ChartCard({ overview }: { overview: ForecastOverview }): ReactNo
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  controls: { flexDirection: 'row', justifyContent: 'space-between' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   inlineReadout: { flex: 1, maxWidth: 420, marginHorizontal: SPACING.lg },
   readoutRow: { gap: SPACING.xs },
   chart: { flexGrow: 1, marginTop: 6 },

@@ -53,6 +53,7 @@ export const ReadoutCell = memo(function ReadoutCell({
         <Text
           variant="reading"
           color={color}
+          adjustsFontSizeToFit
           numberOfLines={1}
           style={isCompact && styles.compactValue}
         >

@@ -16,6 +16,9 @@ import type { Density } from '../useHomeLayout';
 import { WindArrow } from '../WindArrow';
 import { columnStyles } from './columnStyles';
 
+/** A longer amount, such as "<0.01", is set smaller to fit its column. */
+const MAX_AMOUNT_LENGTH = 4;
+
 interface HourRowProps {
   hour: ForecastHour;
   timeZone: string;
@@ -53,6 +56,7 @@ function TableCells(props: HourRowProps): ReactNode {
     variant: density === 'compact' ? 'detail' : 'body',
     isTabular: true,
   } as const;
+  const smallVariant = density === 'compact' ? 'caption' : 'detail';
   const isWet = hour.precipMm > 0;
   return (
     <>
@@ -67,6 +71,9 @@ function TableCells(props: HourRowProps): ReactNode {
       </Text>
       <Text
         {...textProps}
+        variant={
+          reading.precipitation.value.length > MAX_AMOUNT_LENGTH ? smallVariant : textProps.variant
+        }
         weight={isWet ? 'bold' : 'regular'}
         color={isWet ? 'primary' : 'textSecondary'}
         style={columnStyles.precipitation}
@@ -82,7 +89,7 @@ function TableCells(props: HourRowProps): ReactNode {
           ({reading.gust})
         </Text>
       </View>
-      <Text {...textProps} color="textSecondary" style={columnStyles.cloud}>
+      <Text variant={smallVariant} color="textSecondary" isTabular style={columnStyles.cloud}>
         {reading.cloud}%
       </Text>
     </>
