@@ -13,3 +13,12 @@ export async function loadStoredData(runtime: BaseRuntime): Promise<void> {
     session.setState({ loadStatus: 'failed' });
   }
 }
+
+/** Retries a failed read by itself, because in a background launch nobody presses "Try again". */
+export function startLoadingStoredData(runtime: BaseRuntime): void {
+  runtime.session.subscribe(({ loadStatus, now, isForeground }, previous) => {
+    const isRetryDue = now !== previous.now || isForeground !== previous.isForeground;
+    if (loadStatus === 'failed' && isRetryDue) void loadStoredData(runtime);
+  });
+  void loadStoredData(runtime);
+}

@@ -1,7 +1,7 @@
 import type { HeadlessServices } from '../core/services/services';
 import { startAlerts, type AlertsController } from './alerts/alertsController';
 import { createBaseRuntime, type BaseRuntime } from './baseRuntime';
-import { loadStoredData } from './loadStoredData';
+import { startLoadingStoredData } from './loadStoredData';
 import { startMyLocation, type MyLocationController } from './location/myLocationController';
 import { startSessionTracking } from './sessionTracking';
 import { saveWeatherCache, startWeatherCache } from './weather/weatherCache';
@@ -36,6 +36,6 @@ export function startRuntime(services: HeadlessServices): Runtime {
   services.lifecycle.onBackgroundRefresh(runBackgroundWork);
 
   void runtime.ready.then(() => startWeatherCache(runtime));
-  void loadStoredData(runtime);
+  startLoadingStoredData(runtime);
   return { ...runtime, alerts, myLocation, widgets };
 }

@@ -5,11 +5,14 @@ import { DAY_MS, type Timestamp } from '../time/duration';
 import { registrationSchema, type LiveActivityTokens, type Registration } from './registration';
 
 /** Keeps a registration well clear of the server's deletion after 90 days without contact. */
-const REFRESH_INTERVAL_MS = 7 * DAY_MS;
+const BACKGROUND_REFRESH_INTERVAL_MS = 7 * DAY_MS;
+/** Limits how long the app shows a rule as synced after the server has lost its data. */
+const FOREGROUND_REFRESH_INTERVAL_MS = DAY_MS;
 
 export const syncStateSchema = z.object({
   /** The registration that the server last confirmed. */
   confirmed: registrationSchema.nullable(),
+  /** The time of the last confirmed `PUT /registration`. */
   confirmedAt: z.number(),
   /** A write is unconfirmed, so the server may hold something other than `confirmed`. */
   isDirty: z.boolean(),
@@ -68,15 +71,16 @@ export function omitPlaces(registration: Registration, placeIds: readonly string
 export function planSync(
   { confirmed, confirmedAt, isDirty }: SyncState,
   registration: Registration,
-  now: Timestamp,
+  { now, isForeground }: { now: Timestamp; isForeground: boolean },
 ): SyncPlan {
   if (!confirmed) return { deletedPlaceIds: [], needsUpload: true };
   const deletedPlaceIds = confirmed.places
     .map(({ id }) => id)
     .filter((id) => !registration.places.some((place) => place.id === id));
   const hasOtherChanges = !hasSameJson(omitPlaces(confirmed, deletedPlaceIds), registration);
+  const intervalMs = isForeground ? FOREGROUND_REFRESH_INTERVAL_MS : BACKGROUND_REFRESH_INTERVAL_MS;
   // Absolute, because `confirmedAt` lies ahead after the phone's clock was set back.
-  const isRefreshDue = Math.abs(now - confirmedAt) >= REFRESH_INTERVAL_MS;
+  const isRefreshDue = Math.abs(now - confirmedAt) >= intervalMs;
   return { deletedPlaceIds, needsUpload: isDirty || hasOtherChanges || isRefreshDue };
 }
 

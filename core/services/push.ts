@@ -49,5 +49,7 @@ export interface NotificationService {
    * push. On iOS the system and the app's extensions have already done so.
    */
   presentAlert(push: AlertPush, text: NotificationText): Promise<void>;
+  /** Shows a notification about the app itself. */
+  presentNotice(text: NotificationText): Promise<void>;
   dismissAll(): Promise<void>;
 }

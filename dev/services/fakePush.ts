@@ -25,6 +25,7 @@ export interface PresentedAlert extends NotificationText {
 export interface FakeNotifications extends NotificationService {
   /** Every `presentAlert` call since the last `dismissAll`, oldest first. */
   presentedAlerts: PresentedAlert[];
+  presentedNotices: NotificationText[];
   channelNames: Partial<Record<AlertType, string>>;
   /** The channels that the user has turned off in the system settings. */
   blockedTypes: Set<AlertType>;
@@ -75,10 +76,12 @@ export function createFakePushGateway(environment: EnvironmentStore): FakePushGa
 
 export function createFakeNotifications(environment: EnvironmentStore): FakeNotifications {
   const presentedAlerts: PresentedAlert[] = [];
+  const presentedNotices: NotificationText[] = [];
   const channelNames = {};
   const blockedTypes = new Set<AlertType>();
   return {
     presentedAlerts,
+    presentedNotices,
     channelNames,
     blockedTypes,
     getBlockedTypes: async () => [...blockedTypes],
@@ -95,6 +98,9 @@ export function createFakeNotifications(environment: EnvironmentStore): FakeNoti
     },
     async presentAlert(push, text) {
       presentedAlerts.push({ ...text, push });
+    },
+    async presentNotice(text) {
+      presentedNotices.push(text);
     },
     async dismissAll() {
       presentedAlerts.length = 0;

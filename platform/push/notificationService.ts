@@ -51,6 +51,10 @@ async function presentAlert(push: AlertPush, text: NotificationText): Promise<vo
   });
 }
 
+async function presentNotice(text: NotificationText): Promise<void> {
+  await scheduleNotificationAsync({ content: text, trigger: null });
+}
+
 async function dismissAll(): Promise<void> {
   await dismissAllNotificationsAsync();
   if (Platform.OS === 'android') await dismissCountdowns();
@@ -65,6 +69,7 @@ export function createNotificationService(): NotificationService {
     getBlockedTypes,
     configureChannels,
     presentAlert,
+    presentNotice,
     dismissAll,
   };
 }

@@ -28,6 +28,20 @@ async function endObsoleteActivities(runtime: BaseRuntime): Promise<void> {
   }
 }
 
+/** A user who only receives alerts does not open the app, and would not see the dialog. */
+async function notifyOfDamagedData({ services, session }: BaseRuntime): Promise<void> {
+  const { hasDamagedData, isForeground, formatter } = session.getState();
+  if (!hasDamagedData || isForeground) return;
+  try {
+    await services.notifications.presentNotice({
+      title: formatter.t('common.damagedData.title'),
+      body: formatter.t('common.damagedData.message'),
+    });
+  } catch (error) {
+    services.logger.warn(`presenting the damaged-data notice failed: ${String(error)}`);
+  }
+}
+
 export function startAlerts(
   runtime: BaseRuntime,
   runBackgroundWork: () => Promise<void>,
@@ -55,6 +69,10 @@ export function startAlerts(
 
   pushAccess.subscribe(({ pushToken }, previous) => {
     if (pushToken !== undefined && pushToken !== previous.pushToken) void syncRegistration();
+  });
+  syncState.subscribe(({ confirmed }, previous) => {
+    const isRegistrationRemoved = confirmed === null && previous.confirmed !== null;
+    if (isRegistrationRemoved) void notifyOfDamagedData(runtime);
   });
   services.liveActivities.onTokensChange(syncRegistration);
   userData.subscribe(({ places, rules, settings }, previous) => {

@@ -11,12 +11,17 @@ interface PersistedStoreOptions<State> {
   onWriteError?: () => void;
 }
 
+interface LoadResult {
+  /** True in every launch until new data is written, because the first may be in the background. */
+  isDamaged: boolean;
+}
+
 export interface PersistedStore<State> extends StoreApi<State> {
   /**
-   * Reads the stored state; changes are written only afterwards. Rejects on a read error.
-   * Invalid data is moved to "<key>.invalid.<timestamp>" and gives `isDamaged`.
+   * Reads the stored state once; changes are written only afterwards. Rejects on a read error, and
+   * the next call then reads again. Invalid data is moved to "<key>.invalid.<timestamp>".
    */
-  load(): Promise<{ isDamaged: boolean }>;
+  load(): Promise<LoadResult>;
   /** Resolves when all changes so far are written. */
   flush(): Promise<void>;
 }
@@ -29,6 +34,8 @@ export function createPersistedStore<State extends object>(
   const { storage, clock, logger } = options.services;
   const documentSchema = z.object({ version: z.literal(version), state: z.unknown() });
   const store = createStore<State>(() => initialState);
+  const invalidKeyPrefix = `${key}.invalid.`;
+  let loadResult: Promise<LoadResult> | null = null;
   let isLoaded = false;
   let lastWrite = Promise.resolve();
 
@@ -41,16 +48,19 @@ export function createPersistedStore<State extends object>(
     }
   }
 
-  async function load(): Promise<{ isDamaged: boolean }> {
+  async function readState(): Promise<LoadResult> {
     const text = await storage.getItem(key);
-    const state = text === null ? initialState : parseDocument(text);
+    if (text === null) {
+      const storedKeys = await storage.getAllKeys();
+      return { isDamaged: storedKeys.some((storedKey) => storedKey.startsWith(invalidKeyPrefix)) };
+    }
+    const state = parseDocument(text);
     if (state) {
       store.setState(state);
-    } else if (text !== null) {
-      await storage.setItem(`${key}.invalid.${clock.now()}`, text);
+    } else {
+      await storage.setItem(`${invalidKeyPrefix}${clock.now()}`, text);
       await storage.removeItem(key);
     }
-    isLoaded = true;
     return { isDamaged: state === null };
   }
 
@@ -60,6 +70,18 @@ export function createPersistedStore<State extends object>(
     } catch (error) {
       logger.warn(`storage write failed (key=${key}): ${String(error)}`);
       onWriteError?.();
+    }
+  }
+
+  async function load(): Promise<LoadResult> {
+    loadResult ??= readState();
+    try {
+      const result = await loadResult;
+      isLoaded = true;
+      return result;
+    } catch (error) {
+      loadResult = null;
+      throw error;
     }
   }
 

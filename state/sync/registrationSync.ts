@@ -45,10 +45,6 @@ export function createRegistrationSync(
     schema: syncStateSchema,
     initialState: INITIAL_SYNC_STATE,
   });
-  // Without its stored state, the sync uploads the whole registration again.
-  const loaded = runtime.ready
-    .then(syncState.load)
-    .catch((error) => services.logger.warn(`reading the sync state failed: ${String(error)}`));
 
   function reportFailure(error: unknown): void {
     services.logger.warn(`registration sync failed: ${String(error)}`);
@@ -59,9 +55,10 @@ export function createRegistrationSync(
   }
 
   async function attemptSync(): Promise<void> {
-    await loaded;
+    await runtime.ready;
     const slowTimer = setTimeout(() => syncStatus.setState('slow'), SLOW_SYNC_MS);
     try {
+      await syncState.load();
       await updateServer({ runtime, client, syncState, pushAccess });
       syncStatus.setState('ok');
     } catch (error) {
@@ -72,7 +69,7 @@ export function createRegistrationSync(
   }
 
   async function scheduleDeletion(): Promise<void> {
-    await loaded;
+    await syncState.load();
     syncState.setState({ ...INITIAL_SYNC_STATE, isDeletionPending: true });
     await syncState.flush();
   }

@@ -37,7 +37,11 @@ async function sendChanges(
   registration: Registration,
 ): Promise<void> {
   const now = runtime.services.clock.now();
-  const { deletedPlaceIds, needsUpload } = planSync(syncState.getState(), registration, now);
+  const { isForeground } = runtime.session.getState();
+  const { deletedPlaceIds, needsUpload } = planSync(syncState.getState(), registration, {
+    now,
+    isForeground,
+  });
   if (deletedPlaceIds.length === 0 && !needsUpload) return;
 
   // Stored first, because the process can end before the response arrives.
@@ -47,9 +51,10 @@ async function sendChanges(
   for (const placeId of deletedPlaceIds) await client.deletePlace(deviceId, placeId);
   if (needsUpload) {
     const response = await client.putRegistration(deviceId, registration);
+    syncState.setState({ confirmedAt: now });
     setLastFiredTimes(runtime, response.rules);
   }
-  syncState.setState({ confirmed: registration, confirmedAt: now, isDirty: false });
+  syncState.setState({ confirmed: registration, isDirty: false });
 }
 
 /** Makes the server's copy match the phone's. Sends nothing when it already does. */

@@ -9,6 +9,15 @@ export async function flushPromises() {
   await vi.advanceTimersByTimeAsync(0);
 }
 
+export function failNextRead(storage, failingKey) {
+  const { getItem } = storage;
+  storage.getItem = async (key) => {
+    if (key !== failingKey) return getItem(key);
+    storage.getItem = getItem;
+    throw new Error(`storage is locked (key=${key})`);
+  };
+}
+
 async function launchRuntime(services) {
   const runtime = startRuntime(services);
   await flushPromises();

@@ -58,6 +58,14 @@ it('shows notifications while the app is in the foreground', async () => {
   expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
+it('shows a notice at once', async () => {
+  await createNotificationService().presentNotice(TEXT);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    content: TEXT,
+    trigger: null,
+  });
+});
+
 if (Platform.OS === 'ios') {
   describe('on iOS', () => {
     it('does not repeat a notification that the system has shown', async () => {

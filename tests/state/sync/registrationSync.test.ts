@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../../core/time/duration';
-import { updateRule } from '../../../state/alerts/ruleActions';
+import { deleteRule, updateRule } from '../../../state/alerts/ruleActions';
 import { renamePlace, reorderPlaces } from '../../../state/userData/placeActions';
 import { createRule, createUuid, HAMBURG, MUNICH, MY_LOCATION } from '../../support/factories';
 import {
+  failNextRead,
   flushPromises,
   relaunchAlertsRuntime,
   startAlertsRuntime,
@@ -133,6 +134,25 @@ describe('retries', () => {
     await first.services.storage.setItem('nieselo.sync', '{"version":1,"sta');
     expect((await relaunchAlertsRuntime(first)).drainRoutes()).toEqual(['PUT /registration']);
   });
+
+  it('keeps the registered token after a read error of the sync state', async () => {
+    const first = await startAlertsRuntime();
+    const second = await relaunchAlertsRuntime(first, {
+      prepareServices({ storage, push }) {
+        failNextRead(storage, 'nieselo.sync');
+        push.register = () => new Promise(() => {});
+      },
+    });
+    expect(second.getRegistration().pushToken).toBe(first.getRegistration().pushToken);
+  });
+
+  it('stores the sync state again after a read error', async () => {
+    const first = await startAlertsRuntime({
+      prepareServices: ({ storage }) => failNextRead(storage, 'nieselo.sync'),
+    });
+    await first.updateEnvironment({ clockOffsetMs: MINUTE_MS });
+    expect((await relaunchAlertsRuntime(first)).drainRoutes()).toEqual([]);
+  });
 });
 
 describe('serialised writes', () => {
@@ -187,7 +207,7 @@ describe('refusal', () => {
   );
 });
 
-describe('weekly refresh', () => {
+describe('refresh', () => {
   it.each([
     [6, []],
     [7, ['PUT /registration']],
@@ -197,6 +217,26 @@ describe('weekly refresh', () => {
     await app.updateEnvironment({ clockOffsetMs: dayCount * DAY_MS });
     await app.services.lifecycle.runBackgroundRefresh();
     expect(app.drainRoutes()).toEqual(expectedRoutes);
+  });
+
+  it('restores a registration that the server has lost when the app opens a day later', async () => {
+    const first = await startAlertsRuntime();
+    first.server.registrations.clear();
+    const second = await relaunchAlertsRuntime(first, { clockOffsetMs: DAY_MS });
+    expect(second.getRegistration()).toMatchObject({ rules: [RULE] });
+  });
+
+  it('is not postponed by DELETE /places/:id', async () => {
+    const app = await startAlertsRuntime({ ...TWO_PLACES, isForeground: false });
+    await app.updateEnvironment({ clockOffsetMs: 6 * DAY_MS });
+    deleteRule(app.runtime, RULE.id);
+    await flushPromises();
+    app.drainRoutes();
+
+    await app.updateEnvironment({ clockOffsetMs: 7 * DAY_MS });
+    await app.services.lifecycle.runBackgroundRefresh();
+
+    expect(app.drainRoutes()).toEqual(['PUT /registration']);
   });
 });
 
