@@ -1,11 +1,14 @@
+import { useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { AlertRule } from '../core/alerts/rule';
 import type { Formatter } from '../core/i18n/formatter';
 import type { Place } from '../core/places/place';
+import type { Unsubscribe } from '../core/services/system';
 import type { Settings } from '../core/settings/settings';
 import type { Timestamp } from '../core/time/duration';
 import { useRuntime } from './RuntimeProvider';
+import { ScreenFocusContext } from './screenFocus';
 import type { Session } from './session';
 import {
   selectCurrentPlace,
@@ -27,8 +30,15 @@ export function useFormatter(): Formatter {
   return useSession((session) => session.formatter);
 }
 
+function skipSubscription(): Unsubscribe {
+  return () => {};
+}
+
+/** Renders the component every minute while its screen has the focus. */
 export function useNow(): Timestamp {
-  return useSession((session) => session.now);
+  const { session } = useRuntime();
+  const subscribe = useContext(ScreenFocusContext) ? session.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => session.getState().now);
 }
 
 export function useSettings(): Settings {
