@@ -21,7 +21,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
-    infoPlist: { NSSupportsLiveActivities: true },
+    infoPlist: {
+      NSSupportsLiveActivities: true,
+      BGTaskSchedulerPermittedIdentifiers: ['app.nieselo.widget-refresh'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -55,7 +58,14 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/icons/notification-icon.png', color: '#1C93C4' }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/icons/notification-icon.png',
+        color: '#1C93C4',
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -70,7 +80,6 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     './targets/plugin/withSharedDirectories.js',
     './config/withAndroidWidgets.js',
-    './config/withoutBackgroundFetch.js',
   ],
 };
 

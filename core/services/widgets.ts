@@ -12,7 +12,7 @@ export interface WidgetPublisher {
   clear(): Promise<void>;
   /** The place of each installed widget and complication; null for one that shows the first place. */
   getInstalledPlaceIds(): Promise<(string | null)[]>;
-  /** A widget or the watch needs new data. A background task stays alive until `handler` resolves. */
+  /** The widgets or the watch need new data. A background task stays alive until `handler` resolves. */
   onRefreshRequest(handler: (source: RefreshSource) => Promise<void>): Unsubscribe;
 }
 

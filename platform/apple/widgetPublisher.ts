@@ -2,7 +2,10 @@ import { requireNativeModule, type NativeModule } from 'expo';
 import type { WidgetPublisher } from '../../core/services/widgets';
 
 /** modules/nieselo-apple/ios/App/WidgetPublisherModule.swift */
-declare class WidgetPublisherModule extends NativeModule<{ onRefreshRequest(): void }> {
+declare class WidgetPublisherModule extends NativeModule<{
+  onWidgetRefreshRequest(): void;
+  onWatchRefreshRequest(): void;
+}> {
   /** Stores `json` in the App Group, reloads the widgets and sends it to the watch. Null deletes. */
   setSnapshot(json: string | null): Promise<void>;
   getInstalledPlaceIds(): Promise<string[]>;
@@ -17,11 +20,11 @@ export function createAppleWidgetPublisher(): WidgetPublisher {
     getInstalledPlaceIds: () => nativeModule.getInstalledPlaceIds(),
     onRefreshRequest(handler) {
       // The native module keeps the app running for as long as iOS allows.
-      const subscription = nativeModule.addListener(
-        'onRefreshRequest',
-        () => void handler('watchApp'),
-      );
-      return () => subscription.remove();
+      const subscriptions = [
+        nativeModule.addListener('onWidgetRefreshRequest', () => void handler('widget')),
+        nativeModule.addListener('onWatchRefreshRequest', () => void handler('watchApp')),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
 }

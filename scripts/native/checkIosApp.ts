@@ -39,8 +39,17 @@ describe('iOS app', () => {
     assert(JSON.stringify(infoPlist.CFBundleURLTypes).includes(`"${URL_SCHEME}"`));
   });
 
-  it('runs in the background only for My location and the refresh task', () => {
-    assert.deepEqual(infoPlist.UIBackgroundModes, ['location', 'processing']);
+  it('runs in the background only for My location, the refresh tasks and pushes', () => {
+    const expectedModes = ['fetch', 'remote-notification', 'location', 'processing'];
+    assert.deepEqual(infoPlist.UIBackgroundModes, expectedModes);
+  });
+
+  it('permits the background tasks that it registers', () => {
+    const source = readFileSync('modules/nieselo-apple/ios/App/WidgetRefresh.swift', 'utf8');
+    assert.deepEqual(infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+      source.match(/taskIdentifier = "(.+)"/)?.[1],
+      'com.expo.modules.backgroundtask.processing',
+    ]);
   });
 
   it('asks only for the location', () => {
@@ -61,13 +70,13 @@ describe('iOS app', () => {
     });
   }
 
-  it('links the local module and its launch subscriber', () => {
+  it('links the local module and its lifecycle subscriber', () => {
     const local = resolveExpoModules('apple').find(
       (entry) => entry.packageName === 'nieselo-apple',
     );
     const classNames = local?.modules?.map((entry) => entry.class);
     assert.deepEqual(classNames, ['LiveActivitiesModule', 'WidgetPublisherModule']);
-    assert.deepEqual(local?.appDelegateSubscribers, ['LaunchSubscriber']);
+    assert.deepEqual(local?.appDelegateSubscribers, ['LifecycleSubscriber']);
   });
 
   it('does not link the library of the Android countdown', () => {

@@ -30,15 +30,28 @@ describe('createAppleWidgetPublisher', () => {
     expect(await createPublisher().publisher.getInstalledPlaceIds()).toEqual([MUNICH.id]);
   });
 
-  it('reports refresh requests of the watch app until the handler unsubscribes', () => {
+  it.each([
+    ['onWidgetRefreshRequest', 'widget'],
+    ['onWatchRefreshRequest', 'watchApp'],
+  ])('reports %s with the source %s', (eventName, expectedSource) => {
+    const { publisher, nativeModule } = createPublisher();
+    const handler = jest.fn(async () => {});
+    publisher.onRefreshRequest(handler);
+
+    nativeModule.emit(eventName);
+
+    expect(handler.mock.calls).toEqual([[expectedSource]]);
+  });
+
+  it('reports no refresh request after the handler unsubscribes', () => {
     const { publisher, nativeModule } = createPublisher();
     const handler = jest.fn(async () => {});
     const unsubscribe = publisher.onRefreshRequest(handler);
 
-    nativeModule.emit('onRefreshRequest');
     unsubscribe();
-    nativeModule.emit('onRefreshRequest');
+    nativeModule.emit('onWidgetRefreshRequest');
+    nativeModule.emit('onWatchRefreshRequest');
 
-    expect(handler.mock.calls).toEqual([['watchApp']]);
+    expect(handler).not.toHaveBeenCalled();
   });
 });
