@@ -5,7 +5,7 @@ import { RADIANS_PER_DEGREE, type Coordinates } from '../places/coordinates';
 const MAX_LATITUDE = 85.051;
 
 /** A Web Mercator position as a fraction of the world, from its north-west corner. */
-export interface MercatorPoint {
+interface MercatorPoint {
   x: number;
   y: number;
 }

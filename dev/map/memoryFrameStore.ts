@@ -1,6 +1,6 @@
 import type { FrameStore } from '../../core/services/radarMap';
 
-export interface MemoryFrameStore extends FrameStore {
+interface MemoryFrameStore extends FrameStore {
   /** The stored PNG files by URL. */
   images: ReadonlyMap<string, Uint8Array>;
 }

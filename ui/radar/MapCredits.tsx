@@ -11,7 +11,7 @@ export function MapCredits(): ReactNode {
   const { t } = useFormatter();
   const { labelHalo } = MAP_COLORS[usePalette().scheme];
   return (
-    <Touchable role="link" style={styles.link} onPress={() => router.push('/data-sources')}>
+    <Touchable role="link" style={styles.link} onPress={() => router.navigate('/data-sources')}>
       <View style={[styles.pill, { backgroundColor: labelHalo }]}>
         <MapText style={styles.text}>{t('radar.credits')}</MapText>
       </View>

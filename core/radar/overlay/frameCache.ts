@@ -24,7 +24,7 @@ interface CacheEntry {
   frames: CroppedFrame[];
 }
 
-export interface FrameRequest {
+interface FrameRequest {
   crop: GridCrop;
   /** A run known from another request. A cached run before it is outdated. */
   minRunTime: Timestamp;
