@@ -31,43 +31,51 @@ function getAndroidFields(push: AlertPush): RelayMessage {
   };
 }
 
-function getGenericAlertFields({ type }: AlertPush): RelayMessage {
-  const { titleKey, bodyKey } = getAlertLocalizationKeys(type);
-  return { alert: { 'title-loc-key': titleKey, 'loc-key': bodyKey }, sound: 'default' };
-}
-
 function getIosNotificationFields(push: AlertPush, bundleId: string): RelayMessage {
+  const { titleKey, bodyKey } = getAlertLocalizationKeys(push.type);
   return {
-    ...getGenericAlertFields(push),
     topic: bundleId,
     push_type: 'alert',
     expiration: toEpochSeconds(push.expiresAt),
+    alert: { 'title-loc-key': titleKey, 'loc-key': bodyKey },
+    sound: 'default',
     mutable_content: true,
+    // Wakes the app, which then refreshes its widgets.
+    content_available: true,
     'thread-id': push.placeId,
     data: { body: push },
+  };
+}
+
+function getActivityStartFields(push: AlertPush): Record<string, unknown> {
+  const { titleKey, bodyKey } = getAlertLocalizationKeys(push.type);
+  return {
+    'attributes-type': ACTIVITY_ATTRIBUTES_TYPE,
+    attributes: getActivityAttributes(push),
+    // From iOS 18, this requests the token that updates and ends the activity.
+    'input-push-token': 1,
+    alert: { title: { 'loc-key': titleKey }, body: { 'loc-key': bodyKey }, sound: 'default' },
   };
 }
 
 function getLiveActivityFields(push: AlertPush, bundleId: string): RelayMessage {
   const timestamp = toEpochSeconds(push.sentAt);
   const expiration = toEpochSeconds(push.expiresAt);
-  const fields = {
+  const headers = {
     topic: `${bundleId}.push-type.liveactivity`,
     push_type: 'liveactivity',
     expiration,
+  };
+  const aps = {
     event: push.action,
     timestamp,
     'content-state': getActivityContentState(push),
+    ...(push.action === 'end' ? { 'dismissal-date': timestamp } : { 'stale-date': expiration }),
   };
-  if (push.action === 'end') return { ...fields, 'dismissal-date': timestamp };
-  if (push.action === 'update') return { ...fields, 'stale-date': expiration };
-  return {
-    ...fields,
-    ...getGenericAlertFields(push),
-    'stale-date': expiration,
-    'attributes-type': ACTIVITY_ATTRIBUTES_TYPE,
-    attributes: getActivityAttributes(push),
-  };
+  if (push.action !== 'start') return { ...headers, ...aps };
+  // The relay has no field for `input-push-token` or ActivityKit's localised alert, so `data.aps`
+  // replaces its whole `aps`. Add no `aps` field beside `data`: gorush would panic.
+  return { ...headers, data: { aps: { ...aps, ...getActivityStartFields(push) } } };
 }
 
 export function createRelayMessage(

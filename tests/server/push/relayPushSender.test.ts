@@ -35,10 +35,6 @@ describe('messages', () => {
     priority: 'high',
     collapse_id: createUuid(201),
   };
-  const genericAlert = {
-    alert: { 'title-loc-key': 'alert_frost_title', 'loc-key': 'alert_frost_body' },
-    sound: 'default',
-  };
 
   it('sends Android a data-only message', async () => {
     expect(await captureMessage('android:abc:def', createPush())).toEqual({
@@ -53,29 +49,53 @@ describe('messages', () => {
   it('sends iOS a mutable notification with generic text', async () => {
     expect(await captureMessage('ios:abc', createPush())).toEqual({
       ...commonFields,
-      ...genericAlert,
       tokens: ['abc'],
       platform: 1,
       topic: 'app.nieselo',
       push_type: 'alert',
       expiration: EXPIRES_AT_SECONDS,
+      alert: { 'title-loc-key': 'alert_frost_title', 'loc-key': 'alert_frost_body' },
+      sound: 'default',
       mutable_content: true,
+      content_available: true,
       'thread-id': createUuid(1),
       data: { body: createPush() },
     });
   });
 
-  it('starts a live activity with attributes, state and an alert', async () => {
-    expect(await captureMessage('ios:abc', createPush({ action: 'start' }))).toMatchObject({
-      ...genericAlert,
+  it('starts a live activity with every aps field in data', async () => {
+    expect(await captureMessage('ios:abc', createPush({ action: 'start' }))).toEqual({
+      ...commonFields,
+      tokens: ['abc'],
+      platform: 1,
       topic: 'app.nieselo.push-type.liveactivity',
       push_type: 'liveactivity',
-      event: 'start',
-      timestamp: SENT_AT_SECONDS,
-      'stale-date': EXPIRES_AT_SECONDS,
-      'content-state': { triggeredForSeconds: TRIGGERED_FOR_SECONDS, value: -3 },
-      'attributes-type': 'AlertActivityAttributes',
-      attributes: { eventId: createUuid(201), type: 'frost' },
+      expiration: EXPIRES_AT_SECONDS,
+      data: {
+        aps: {
+          event: 'start',
+          timestamp: SENT_AT_SECONDS,
+          'stale-date': EXPIRES_AT_SECONDS,
+          'content-state': {
+            triggeredForSeconds: TRIGGERED_FOR_SECONDS,
+            value: -3,
+            isEstimated: false,
+          },
+          'attributes-type': 'AlertActivityAttributes',
+          attributes: {
+            eventId: createUuid(201),
+            ruleId: createUuid(101),
+            placeId: createUuid(1),
+            type: 'frost',
+          },
+          'input-push-token': 1,
+          alert: {
+            title: { 'loc-key': 'alert_frost_title' },
+            body: { 'loc-key': 'alert_frost_body' },
+            sound: 'default',
+          },
+        },
+      },
     });
   });
 
