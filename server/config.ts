@@ -3,6 +3,16 @@ import { BRIGHT_SKY_URL } from '../core/providers/brightSky/client';
 import { MET_NORWAY_URL } from '../core/providers/metNorway/client';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+        error: 'expected IP addresses, CIDR ranges or "loopback"',
+      }),
+    ),
+  );
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -18,7 +28,7 @@ const configSchema = z.object({
   BRIGHT_SKY_REQUESTS_PER_SECOND: z.coerce.number().positive().default(3),
   PROVIDER_TIMEOUT_MS: z.coerce.number().int().positive().max(45_000).optional(),
   CLIENT_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListSchema.default(['loopback']),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
 

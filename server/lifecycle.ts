@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { closeDatabase } from './database/connection';
@@ -6,12 +5,17 @@ import { startScheduler } from './jobs/scheduler';
 import { SCHEDULED_TASKS } from './jobs/tasks';
 import { describeError } from './logger';
 
+/** The listeners stay, because npm forwards a signal that the process group has already received. */
+function waitForTerminationSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 /** Serves `api` and runs the jobs until SIGINT or SIGTERM, then finishes the work in progress. */
 export async function serveUntilTerminated(
   context: ServerContext,
   api: FastifyInstance,
 ): Promise<void> {
-  const termination = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const termination = waitForTerminationSignal();
   await api.listen({ host: context.config.HOST, port: context.config.PORT });
   const scheduler = startScheduler(context, SCHEDULED_TASKS);
 

@@ -29,7 +29,18 @@ describe('parseConfig', () => {
     expect(parseConfig({ ...REQUIRED_VARIABLES, PORT: '' }).PORT).toBe(3000);
   });
 
-  it('names an invalid variable', () => {
-    expect(() => parseConfig({ ...REQUIRED_VARIABLES, PORT: 'http' })).toThrow('PORT is invalid');
+  it.each([
+    ['PORT', 'http'],
+    ['TRUSTED_PROXIES', 'nginx'],
+  ])('names the invalid variable %s=%s', (name, value) => {
+    expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
+      `${name} is invalid`,
+    );
+  });
+
+  it('splits the list of trusted proxies', () => {
+    const config = parseConfig({ ...REQUIRED_VARIABLES, TRUSTED_PROXIES: '127.0.0.0/8, ::1' });
+
+    expect(config.TRUSTED_PROXIES).toEqual(['127.0.0.0/8', '::1']);
   });
 });

@@ -58,6 +58,8 @@ describe('server/main.ts', () => {
     relay.overrideResponse = async () => {
       child.kill('SIGTERM');
       await waitUntil(() => expect(String(child.stdout.read())).toContain('Shutting down'));
+      // npm forwards a signal that was sent to the whole process group, so it arrives twice.
+      child.kill('SIGTERM');
       return Response.json({ counts: 1, logs: [] });
     };
 
