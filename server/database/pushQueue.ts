@@ -97,3 +97,17 @@ export async function removeActivityToken(
     .set({ activityToken: null })
     .where(and(eq(alertEvents.id, eventId), eq(alertEvents.activityToken, token)));
 }
+
+/** A token that was registered while a push was in flight has not queued the event itself. */
+export async function requeueIfPushTokenChanged(
+  transaction: QueryRunner,
+  { id, device }: QueuedEvent,
+  now: Timestamp,
+): Promise<void> {
+  const hasNewToken = sql`${devices.pushToken} <> ${device.pushToken}`;
+  await transaction
+    .update(alertEvents)
+    .set({ pushDueAt: now })
+    .from(devices)
+    .where(and(eq(alertEvents.id, id), eq(devices.key, device.key), hasNewToken));
+}

@@ -6,6 +6,7 @@ import {
   lockDueEvents,
   markEventsSent,
   removeActivityToken,
+  requeueIfPushTokenChanged,
   saveDeliveryProgress,
 } from '../database/pushQueue';
 import { describeError } from '../logger';
@@ -74,6 +75,9 @@ async function saveResults(
   for (const { event, tokenField, token } of results.filter(isTokenUnusable)) {
     if (tokenField === 'activityToken') await removeActivityToken(transaction, event.id, token);
     else await removeDeviceToken(transaction, event.device.key, tokenField, token);
+  }
+  for (const { event } of results.filter(({ outcome }) => outcome === 'rejected')) {
+    await requeueIfPushTokenChanged(transaction, event, now);
   }
 }
 

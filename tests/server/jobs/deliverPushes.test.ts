@@ -142,17 +142,20 @@ describe('a permanent failure', () => {
     expect(await server.readRows(devices)).toMatchObject([{ pushToken: null }]);
   });
 
-  it('sends to the token that has replaced a dead one in the meantime', async () => {
-    const { server, send } = await startServerWithPendingEvent();
-    send.mockImplementationOnce(async () => {
-      await server.register(createRegistration({ pushToken: OTHER_PUSH_TOKEN }));
-      return 'invalidToken';
-    });
+  it.each(['invalidToken', 'rejected'])(
+    'after %s, sends to a token that arrived in the meantime',
+    async (outcome) => {
+      const { server, send } = await startServerWithPendingEvent();
+      send.mockImplementationOnce(async () => {
+        await server.register(createRegistration({ pushToken: OTHER_PUSH_TOKEN }));
+        return outcome;
+      });
 
-    await deliverPushes(server.context);
+      await deliverPushes(server.context);
 
-    expect(server.pushSender.history).toMatchObject([{ token: OTHER_PUSH_TOKEN }]);
-  });
+      expect(server.pushSender.history).toMatchObject([{ token: OTHER_PUSH_TOKEN }]);
+    },
+  );
 
   it('does not retry a rejected push', async () => {
     const { server, send } = await startServerWithPendingEvent();
