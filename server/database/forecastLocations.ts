@@ -1,6 +1,6 @@
 import { and, eq, exists, inArray, lte, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Forecast } from '../../core/forecast/forecast';
+import { MAX_FORECAST_AGE_MS, type Forecast } from '../../core/forecast/forecast';
 import { needsGustForecast, type GustForecast } from '../../core/forecast/gusts';
 import { MINUTE_MS, toIsoString, type Timestamp } from '../../core/time/duration';
 import type { Database, QueryRunner } from './connection';
@@ -15,20 +15,25 @@ const REFRESH_RETRY_DELAY_MS = 2 * MINUTE_MS;
 export type ForecastLocation = typeof forecastLocations.$inferSelect;
 export type CachedResource = 'forecast' | 'gusts';
 
-/** Creates the missing locations, and locks all of `locationRows` in their order. */
+/** Null when the gusts are missing or stale. They are refreshed only for an unpaused wind rule. */
+export function getRecentGusts({ gusts }: ForecastLocation, now: Timestamp): GustForecast | null {
+  return gusts && now - gusts.fetchedAt <= MAX_FORECAST_AGE_MS ? gusts : null;
+}
+
+/** Creates the missing locations, and locks all of `locationRows` in key order. */
 export async function requestLocationEvaluations(
   transaction: QueryRunner,
   locationRows: readonly LocationRow[],
 ): Promise<void> {
   if (locationRows.length === 0) return;
-  const dueTimes = { forecastDueAt: DUE_IMMEDIATELY, evaluationDueAt: DUE_IMMEDIATELY };
-  await transaction
-    .insert(forecastLocations)
-    .values(locationRows.map((row) => ({ ...row, ...dueTimes })))
-    .onConflictDoUpdate({
-      target: forecastLocations.key,
-      set: { evaluationDueAt: DUE_IMMEDIATELY },
-    });
+  const dueAt = toIsoString(DUE_IMMEDIATELY);
+  await transaction.execute(sql`
+    insert into forecast_locations (key, lat, lon, forecast_due_at, evaluation_due_at)
+    select key, lat, lon, ${dueAt}, ${dueAt}
+    from json_to_recordset(${JSON.stringify(locationRows)})
+      as location(key text, lat float8, lon float8)
+    order by key
+    on conflict (key) do update set evaluation_due_at = excluded.evaluation_due_at`);
 }
 
 /**

@@ -23,7 +23,7 @@ export interface RuleRow extends Omit<AlertRule, 'lastFiredAt' | 'updatedAt'> {
 export interface RegistrationRows {
   placeRows: PlaceRow[];
   ruleRows: RuleRow[];
-  /** Distinct, in key order. */
+  /** Distinct. */
   locationRows: LocationRow[];
 }
 
@@ -37,9 +37,10 @@ function findRadarCellIndex(place: PlaceRow): number | null {
   return cell && cell.row * GRID_WIDTH + cell.column;
 }
 
-function createRuleRow(rule: AlertRule, place: PlaceRow): RuleRow {
-  const { id, placeId, type, threshold, leadMinutes, delivery, paused } = rule;
-  return {
+function createRuleRows(place: PlaceRow, placeRules: readonly AlertRule[]): RuleRow[] {
+  const locationKey = createLocationRow(place).key;
+  const radarCellIndex = findRadarCellIndex(place);
+  return placeRules.map(({ id, placeId, type, threshold, leadMinutes, delivery, paused }) => ({
     id,
     placeId,
     type,
@@ -47,9 +48,9 @@ function createRuleRow(rule: AlertRule, place: PlaceRow): RuleRow {
     leadMinutes,
     delivery,
     paused,
-    locationKey: !paused && type !== 'rainSoon' ? createLocationRow(place).key : null,
-    radarCellIndex: !paused && type === 'rainSoon' ? findRadarCellIndex(place) : null,
-  };
+    locationKey: !paused && type !== 'rainSoon' ? locationKey : null,
+    radarCellIndex: !paused && type === 'rainSoon' ? radarCellIndex : null,
+  }));
 }
 
 /** Links each unpaused rule to its weather data, so that an evaluation reads no places. */
@@ -58,12 +59,12 @@ export function createRegistrationRows({ places, rules }: Registration): Registr
     id: place.id,
     ...roundCoordinates(place, STORED_COORDINATE_DECIMALS),
   }));
-  const ruleRows = placeRows.flatMap((place) =>
-    rules.filter((rule) => rule.placeId === place.id).map((rule) => createRuleRow(rule, place)),
-  );
+  const ruleRows = placeRows.flatMap((place) => {
+    const placeRules = rules.filter((rule) => rule.placeId === place.id);
+    return createRuleRows(place, placeRules);
+  });
+  const usedLocationKeys = new Set(ruleRows.map((rule) => rule.locationKey));
   const locationsByKey = new Map(placeRows.map(createLocationRow).map((row) => [row.key, row]));
-  const locationRows = [...locationsByKey.values()]
-    .filter(({ key }) => ruleRows.some((rule) => rule.locationKey === key))
-    .sort((left, right) => (left.key < right.key ? -1 : 1));
+  const locationRows = [...locationsByKey.values()].filter(({ key }) => usedLocationKeys.has(key));
   return { placeRows, ruleRows, locationRows };
 }

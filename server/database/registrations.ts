@@ -1,11 +1,17 @@
-import { and, eq, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { resetsFiringState } from '../../core/alerts/firingState';
 import type { Registration } from '../../core/registration/registration';
 import type { Timestamp } from '../../core/time/duration';
 import { runTransaction, type Database, type QueryRunner } from './connection';
 import { requestLocationEvaluations } from './forecastLocations';
 import { getPushDueAtAfterChange, mayNeedPush } from './pushQueue';
-import { createRegistrationRows, type PlaceRow, type RuleRow } from './registrationRows';
+import {
+  createRegistrationRows,
+  type PlaceRow,
+  type RegistrationRows,
+  type RuleRow,
+} from './registrationRows';
+import { diffRows } from './rowDiff';
 import { alertEvents, devices, places, rules } from './schema';
 import { equalsAny } from './sqlExpressions';
 
@@ -34,60 +40,52 @@ async function upsertPlaces(
   placeRows: readonly PlaceRow[],
 ): Promise<void> {
   if (placeRows.length === 0) return;
-  await transaction
-    .insert(places)
-    .values(placeRows.map((row) => ({ deviceKey, ...row })))
-    .onConflictDoUpdate({
-      target: [places.deviceKey, places.id],
-      set: { lat: sql`excluded.lat`, lon: sql`excluded.lon` },
-    });
+  await transaction.execute(sql`
+    insert into places (device_key, id, lat, lon)
+    select ${deviceKey}, place.*
+    from json_to_recordset(${JSON.stringify(placeRows)}) as place(id text, lat float8, lon float8)
+    on conflict (device_key, id) do update set lat = excluded.lat, lon = excluded.lon`);
 }
 
 async function upsertRules(
   transaction: QueryRunner,
   deviceKey: number,
   ruleRows: readonly RuleRow[],
-): Promise<StoredRule[]> {
-  if (ruleRows.length === 0) return [];
-  return transaction
-    .insert(rules)
-    .values(ruleRows.map((row) => ({ deviceKey, ...row })))
-    .onConflictDoUpdate({
-      target: [rules.deviceKey, rules.id],
-      set: {
-        placeId: sql`excluded.place_id`,
-        type: sql`excluded.type`,
-        threshold: sql`excluded.threshold`,
-        leadMinutes: sql`excluded.lead_minutes`,
-        delivery: sql`excluded.delivery`,
-        paused: sql`excluded.paused`,
-        locationKey: sql`excluded.location_key`,
-        radarCellIndex: sql`excluded.radar_cell_index`,
-      },
-    })
-    .returning();
+): Promise<void> {
+  if (ruleRows.length === 0) return;
+  await transaction.execute(sql`
+    insert into rules (device_key, id, place_id, type, threshold, lead_minutes,
+      delivery, paused, location_key, radar_cell_index)
+    select ${deviceKey}, rule.*
+    from json_to_recordset(${JSON.stringify(ruleRows)}) as rule(
+      id text, "placeId" text, type alert_type, threshold float8, "leadMinutes" integer,
+      delivery delivery, paused boolean, "locationKey" text, "radarCellIndex" integer)
+    on conflict (device_key, id) do update
+    set place_id = excluded.place_id, type = excluded.type, threshold = excluded.threshold,
+      lead_minutes = excluded.lead_minutes, delivery = excluded.delivery, paused = excluded.paused,
+      location_key = excluded.location_key, radar_cell_index = excluded.radar_cell_index`);
 }
 
-async function deleteRowsExcept(
+async function deleteRows(
   transaction: QueryRunner,
   table: typeof places | typeof rules,
   deviceKey: number,
-  keptRows: readonly { id: string }[],
+  ids: readonly string[],
 ): Promise<void> {
-  const keptIds = keptRows.map((row) => row.id);
+  if (ids.length === 0) return;
   await transaction
     .delete(table)
-    .where(and(eq(table.deviceKey, deviceKey), notInArray(table.id, keptIds)));
+    .where(and(eq(table.deviceKey, deviceKey), equalsAny(table.id, ids)));
 }
 
 async function resetEditedRules(
   transaction: QueryRunner,
-  previousRules: readonly StoredRule[],
-  nextRules: readonly StoredRule[],
+  storedRules: readonly StoredRule[],
+  changedRules: readonly RuleRow[],
 ): Promise<void> {
-  const resetRuleKeys = previousRules
-    .filter((previous) =>
-      nextRules.some((next) => next.key === previous.key && resetsFiringState(previous, next)),
+  const resetRuleKeys = storedRules
+    .filter((stored) =>
+      changedRules.some((next) => next.id === stored.id && resetsFiringState(stored, next)),
     )
     .map((rule) => rule.key);
   if (resetRuleKeys.length === 0) return;
@@ -105,7 +103,7 @@ async function requeueEvents(
   now: Timestamp,
 ): Promise<void> {
   const tokensByEventId = Object.fromEntries(
-    activityTokens.map(({ eventId, token }) => [eventId.toLowerCase(), token]),
+    activityTokens.map(({ eventId, token }) => [eventId, token]),
   );
   await transaction
     .update(alertEvents)
@@ -119,29 +117,49 @@ async function requeueEvents(
     .where(and(eq(rules.key, alertEvents.ruleKey), eq(rules.deviceKey, deviceKey), mayNeedPush));
 }
 
+/** Writes only the differences, because the app sends everything after each edit. */
+async function replacePlacesAndRules(
+  transaction: QueryRunner,
+  deviceKey: number,
+  storedRules: readonly StoredRule[],
+  { placeRows, ruleRows }: RegistrationRows,
+): Promise<void> {
+  const storedPlaces = await transaction
+    .select()
+    .from(places)
+    .where(eq(places.deviceKey, deviceKey));
+  const placeDiff = diffRows(storedPlaces, placeRows);
+  const ruleDiff = diffRows(storedRules, ruleRows);
+
+  await upsertPlaces(transaction, deviceKey, placeDiff.changedRows);
+  await upsertRules(transaction, deviceKey, ruleDiff.changedRows);
+  await deleteRows(transaction, rules, deviceKey, ruleDiff.removedIds);
+  await deleteRows(transaction, places, deviceKey, placeDiff.removedIds);
+  await resetEditedRules(transaction, storedRules, ruleDiff.changedRows);
+}
+
 /** Replaces the device's tokens, places and rules, and keeps the firing state of its rules. */
 export function replaceRegistration(
   database: Database,
   deviceIdHash: string,
   registration: Registration,
   now: Timestamp,
-): Promise<StoredRule[]> {
-  const { placeRows, ruleRows, locationRows } = createRegistrationRows(registration);
+): Promise<Pick<StoredRule, 'id' | 'lastFiredAt'>[]> {
+  const rows = createRegistrationRows(registration);
   return runTransaction(database, async (transaction) => {
-    await requestLocationEvaluations(transaction, locationRows);
+    await requestLocationEvaluations(transaction, rows.locationRows);
     const deviceKey = await upsertDevice(transaction, deviceIdHash, registration, now);
-    const previousRules = await transaction
+    const storedRules = await transaction
       .select()
       .from(rules)
       .where(eq(rules.deviceKey, deviceKey));
+    await replacePlacesAndRules(transaction, deviceKey, storedRules, rows);
+    if (storedRules.length > 0) await requeueEvents(transaction, deviceKey, registration, now);
 
-    await upsertPlaces(transaction, deviceKey, placeRows);
-    const nextRules = await upsertRules(transaction, deviceKey, ruleRows);
-    await deleteRowsExcept(transaction, rules, deviceKey, ruleRows);
-    await deleteRowsExcept(transaction, places, deviceKey, placeRows);
-
-    await resetEditedRules(transaction, previousRules, nextRules);
-    await requeueEvents(transaction, deviceKey, registration, now);
-    return nextRules;
+    const lastFiredAtById = new Map(storedRules.map((rule) => [rule.id, rule.lastFiredAt]));
+    return registration.rules.map(({ id }) => ({
+      id,
+      lastFiredAt: lastFiredAtById.get(id) ?? null,
+    }));
   });
 }

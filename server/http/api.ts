@@ -21,6 +21,8 @@ export async function createApi(context: ServerContext): Promise<FastifyInstance
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
+  // Many clients send a JSON content type with every request; Fastify would reject the empty body.
+  api.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   api.setValidatorCompiler(validatorCompiler);
   api.setErrorHandler(sendErrorResponse);
   api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {

@@ -1,5 +1,5 @@
 import { getRuleSamples } from '../../core/alerts/samples';
-import { MAX_FORECAST_AGE_MS, type Forecast } from '../../core/forecast/forecast';
+import type { Forecast } from '../../core/forecast/forecast';
 import { applyGustForecast } from '../../core/forecast/gusts';
 import { floorToInterval, HOUR_MS, type Timestamp } from '../../core/time/duration';
 import type { ServerContext } from '../context';
@@ -10,25 +10,27 @@ import {
   type FiringChange,
   type WatchedRule,
 } from '../database/firingStates';
-import { claimLocationEvaluations, type ForecastLocation } from '../database/forecastLocations';
+import {
+  claimLocationEvaluations,
+  getRecentGusts,
+  type ForecastLocation,
+} from '../database/forecastLocations';
 import { findFiringChange } from './firingChange';
 
 const LOCATIONS_PER_BATCH = 100;
 
-function getForecastWithGusts(
-  { forecast, gusts }: ForecastLocation,
-  now: Timestamp,
-): Forecast | null {
-  const hasRecentGusts = gusts !== null && now - gusts.fetchedAt <= MAX_FORECAST_AGE_MS;
-  return forecast && hasRecentGusts ? applyGustForecast(forecast, gusts) : forecast;
+function getForecastWithGusts(location: ForecastLocation, now: Timestamp): Forecast | null {
+  const { forecast } = location;
+  const gusts = getRecentGusts(location, now);
+  return forecast && gusts ? applyGustForecast(forecast, gusts) : forecast;
 }
 
 /**
- * Data that has yet to arrive for the first time is no outage. Wind rules also wait for the first
+ * A forecast that has yet to arrive for the first time is no outage. Wind rules also wait for the
  * gust request, so that they fire on an estimate only when that request has failed.
  */
-function isAwaitingFirstData(rule: WatchedRule, location: ForecastLocation): boolean {
-  const isAwaitingGusts = location.gustsDueAt !== null && location.gusts === null;
+function isAwaitingData(rule: WatchedRule, location: ForecastLocation, now: Timestamp): boolean {
+  const isAwaitingGusts = location.gustsDueAt !== null && !getRecentGusts(location, now);
   return location.forecast === null || (rule.type === 'wind' && isAwaitingGusts);
 }
 
@@ -39,7 +41,7 @@ function evaluateLocation(
 ): FiringChange[] {
   const weather = { forecast: getForecastWithGusts(location, now), nowcast: null };
   return rules
-    .filter((rule) => !isAwaitingFirstData(rule, location))
+    .filter((rule) => !isAwaitingData(rule, location, now))
     .flatMap((rule) => findFiringChange(rule, getRuleSamples(rule.type, weather, now), now) ?? []);
 }
 

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import {
   claimLocationRefresh,
+  getRecentGusts,
   saveForecast,
   saveGusts,
   type CachedResource,
@@ -34,8 +35,9 @@ async function refreshGusts(
     await saveGusts(database, location.key, await brightSky.fetchGustForecast(location));
   } catch (error) {
     // An empty gust forecast lets the waiting wind rules use estimates until a retry succeeds.
-    const emptyGusts = { fetchedAt: clock.now(), expiresAt: clock.now(), gusts: [] };
-    if (!location.gusts) await saveGusts(database, location.key, emptyGusts);
+    const now = clock.now();
+    const emptyGusts = { fetchedAt: now, expiresAt: now, gusts: [] };
+    if (!getRecentGusts(location, now)) await saveGusts(database, location.key, emptyGusts);
     throw error;
   }
 }

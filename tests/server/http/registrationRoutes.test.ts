@@ -49,6 +49,29 @@ describe('PUT /registration', () => {
     ]);
   });
 
+  it('moves a place and the weather data of its rules', async () => {
+    const server = await startServer();
+    await server.register();
+
+    await server.register(createFrostRegistration({ ...HAMBURG, id: MUNICH.id }));
+
+    expect(await server.readRows(places)).toMatchObject([{ lat: HAMBURG.lat, lon: HAMBURG.lon }]);
+    expect(await server.readRows(rules)).toMatchObject([{ locationKey: '53.55,9.99' }]);
+  });
+
+  it.each([
+    ['place', places],
+    ['rule', rules],
+  ])('does not rewrite an unchanged %s', async (_, table) => {
+    const server = await startServer();
+    await server.register();
+    const previousVersions = await server.readRowVersions(table);
+
+    await server.register();
+
+    expect(await server.readRowVersions(table)).toEqual(previousVersions);
+  });
+
   it('does not store the device id', async () => {
     const server = await startServer();
 
@@ -114,6 +137,64 @@ describe('DELETE /places/:id', () => {
     await server.register();
 
     expect((await server.sendRequest('DELETE', `/places/${HAMBURG.id}`)).statusCode).toBe(200);
+  });
+});
+
+describe('a DELETE with a JSON content type and no body', () => {
+  it.each(['/registration', `/places/${MUNICH.id}`])('deletes %s', async (url) => {
+    const server = await startServer();
+    await server.register();
+    const headers = { authorization: `Bearer ${DEVICE_ID}`, 'content-type': 'application/json' };
+
+    await server.api.inject({ method: 'DELETE', url, headers });
+
+    expect(await server.readRows(places)).toEqual([]);
+  });
+});
+
+describe('an upper-case UUID', () => {
+  const LOWER_CASE_ID = 'abcdefab-0000-4000-8000-000000000001';
+  const UPPER_CASE_ID = LOWER_CASE_ID.toUpperCase();
+
+  it('identifies the same device', async () => {
+    const server = await startServer();
+    await server.register(createRegistration(), LOWER_CASE_ID);
+
+    await server.register(createRegistration(), UPPER_CASE_ID);
+
+    expect(await server.readRows(devices)).toHaveLength(1);
+  });
+
+  it.each([
+    [LOWER_CASE_ID, UPPER_CASE_ID],
+    [UPPER_CASE_ID, LOWER_CASE_ID],
+  ])('identifies the same place, registered as %s and deleted as %s', async (id, deletedId) => {
+    const server = await startServer();
+    await server.register(createFrostRegistration({ ...MUNICH, id }));
+
+    await server.sendRequest('DELETE', `/places/${deletedId}`);
+
+    expect(await server.readRows(places)).toEqual([]);
+  });
+
+  it('identifies the same rule, which does not fire again', async () => {
+    const server = await startServer({ periods: [FROST_NIGHT] });
+    await server.register(createRegistration({ rules: [{ ...FROST_RULE, id: UPPER_CASE_ID }] }));
+    await server.evaluateRules();
+
+    await server.register(createRegistration({ rules: [{ ...FROST_RULE, id: LOWER_CASE_ID }] }));
+    await server.evaluateRules();
+
+    expect(server.pushSender.history).toHaveLength(1);
+  });
+
+  it('is a duplicate of the same id in lower case', async () => {
+    const server = await startServer();
+    const duplicateRules = [LOWER_CASE_ID, UPPER_CASE_ID].map((id) => ({ ...FROST_RULE, id }));
+
+    const response = await server.register(createRegistration({ rules: duplicateRules }));
+
+    expect(response.json().issues).toMatchObject([{ path: 'rules.1.id' }]);
   });
 });
 

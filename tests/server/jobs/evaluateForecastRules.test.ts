@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { alertEvents } from '../../../server/database/schema';
 import { evaluateForecastRules } from '../../../server/jobs/evaluateForecastRules';
@@ -55,13 +54,11 @@ describe('a frost rule', () => {
 
   it('does not rewrite an unchanged event', async () => {
     const server = await startServerAfterFrostPush();
-    const readRowVersions = () =>
-      server.context.database.select({ xmin: sql`xmin` }).from(alertEvents);
-    const previousVersions = await readRowVersions();
+    const previousVersions = await server.readRowVersions(alertEvents);
 
     await server.evaluateRules(parseTime('14:00'));
 
-    expect(await readRowVersions()).toEqual(previousVersions);
+    expect(await server.readRowVersions(alertEvents)).toEqual(previousVersions);
   });
 
   it('sends nothing while paused', async () => {
@@ -167,5 +164,37 @@ describe('a wind rule where MET Norway has no gusts', () => {
     await evaluateForecastRules(server.context);
 
     expect(await server.readRows(alertEvents)).toEqual([]);
+  });
+});
+
+describe('a wind rule that is resumed after the cached gusts have become stale', () => {
+  async function startServerWithResumedRule() {
+    const server = await startServer();
+    const registerWindRule = (paused) =>
+      server.register(createRegistration({ rules: [FROST_RULE, { ...WIND_RULE, paused }] }));
+    await registerWindRule(false);
+    await server.evaluateRules();
+    await registerWindRule(true);
+    server.providers.periods = [
+      { from: parseTime('18:00', 1), to: parseTime('20:00', 1), windMs: 11, dwdGustMs: 15 },
+    ];
+    await server.evaluateRules(parseTime('12:15', 1));
+    await registerWindRule(false);
+    return server;
+  }
+
+  it('does not fire on an estimate before the gust request', async () => {
+    const server = await startServerWithResumedRule();
+
+    await evaluateForecastRules(server.context);
+
+    expect(await server.readRows(alertEvents)).toEqual([]);
+  });
+
+  it('fires on an estimate when the gust request fails', async () => {
+    const server = await startServerWithResumedRule();
+    server.providers.getFault = ({ resource }) => resource === 'gusts' && 'serverError';
+
+    expect(await server.evaluateRules()).toMatchObject([{ value: 18.7, isEstimated: true }]);
   });
 });

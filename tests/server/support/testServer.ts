@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../../dev/server/database';
 import { createRecordingPushSender } from '../../../dev/server/recordingPushSender';
@@ -68,6 +69,8 @@ async function startInstance(surroundings, environment) {
     register: (body = createRegistration(), deviceId = DEVICE_ID) =>
       sendRequest('PUT', '/registration', { body, deviceId }),
     readRows: (table) => context.database.select().from(table),
+    /** The id of the transaction that last wrote each row. */
+    readRowVersions: (table) => context.database.select({ xmin: sql`xmin` }).from(table),
     startOtherInstance: () => startInstance(surroundings, environment),
 
     /** Evaluates and delivers at `time`. Returns the pushes of this run, each with its token. */
