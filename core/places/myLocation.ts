@@ -11,6 +11,8 @@ type PermissionState = LocationPermission['access'] | 'servicesOff' | 'approxima
 interface TrackingConditions {
   isEnabled: boolean;
   isForeground: boolean;
+  /** An unpaused rule or a widget depends on the position while the app is closed. */
+  isNeededInBackground: boolean;
   permission: LocationPermission;
 }
 
@@ -39,9 +41,10 @@ export function getPermissionState(permission: LocationPermission): PermissionSt
 export function getTrackingMode({
   isEnabled,
   isForeground,
+  isNeededInBackground,
   permission,
 }: TrackingConditions): TrackingMode {
   if (!isEnabled || !hasLocationAccess(permission)) return 'off';
-  if (permission.access === 'background') return 'background';
+  if (isNeededInBackground && permission.access === 'background') return 'background';
   return isForeground ? 'foreground' : 'off';
 }

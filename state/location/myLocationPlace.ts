@@ -11,7 +11,7 @@ import type { BaseRuntime } from '../baseRuntime';
 import { updatePlace } from '../userData/placeActions';
 import { updateSettings } from '../userData/settingsActions';
 
-function findMyLocation({ userData }: BaseRuntime): Place | undefined {
+export function findMyLocation({ userData }: BaseRuntime): Place | undefined {
   return userData.getState().places.find((place) => place.isMyLocation);
 }
 

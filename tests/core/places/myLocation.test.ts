@@ -33,7 +33,7 @@ describe('findPermissionProblem', () => {
     expect(findPermissionProblem(createLocationPermission(access))).toBe(expected);
   });
 
-  it('blames the system switch when iOS reports it as a denial', () => {
+  it('is "servicesOff" when iOS reports the system switch as a denial', () => {
     const permission = createLocationPermission('denied', { areServicesEnabled: false });
     expect(findPermissionProblem(permission)).toBe('servicesOff');
   });
@@ -61,7 +61,19 @@ describe('getTrackingMode', () => {
     'is $expected for access=$access, isEnabled=$isEnabled, isForeground=$isForeground',
     ({ access, expected, ...conditions }) => {
       const permission = createLocationPermission(access);
-      expect(getTrackingMode({ ...conditions, permission })).toBe(expected);
+      expect(getTrackingMode({ ...conditions, permission, isNeededInBackground: true })).toBe(
+        expected,
+      );
     },
   );
+
+  it('is "off" in the background when nothing needs the position', () => {
+    const mode = getTrackingMode({
+      permission: createLocationPermission('background'),
+      isEnabled: true,
+      isForeground: false,
+      isNeededInBackground: false,
+    });
+    expect(mode).toBe('off');
+  });
 });

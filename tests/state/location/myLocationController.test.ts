@@ -193,15 +193,42 @@ describe('tracking', () => {
   });
 
   it('switches to the background mode once that access is granted', async () => {
-    const { myLocation, services } = await startApp(createMyLocationOptions());
+    const { myLocation, services } = await startApp(
+      createMyLocationOptions({ rules: [MY_LOCATION_RULE] }),
+    );
     await myLocation.requestBackgroundAccess();
     await flushPromises();
     expect(services.location.getTrackingMode()).toBe('background');
   });
 
+  it('leaves the background mode when the last rule is paused', async () => {
+    const { runtime, services } = await startApp(
+      createMyLocationOptions({ access: 'background', rules: [MY_LOCATION_RULE] }),
+    );
+    runtime.userData.setState({ rules: [{ ...MY_LOCATION_RULE, paused: true }] });
+    await flushPromises();
+    expect(services.location.getTrackingMode()).toBe('foreground');
+  });
+
+  it.each([
+    ['My location', 'background', MY_LOCATION.id],
+    ['the first place', 'background', null],
+    ['another place', 'off', MUNICH.id],
+  ])(
+    'with only a widget for %s is "%s" in the background',
+    async (_name, expectedMode, placeId) => {
+      const app = await startApp(
+        createMyLocationOptions({ access: 'background', places: [MUNICH] }),
+      );
+      app.services.widgets.installedPlaceIds = [placeId];
+      await app.updateEnvironment({ isForeground: false });
+      expect(app.services.location.getTrackingMode()).toBe(expectedMode);
+    },
+  );
+
   it('stops when My location is turned off', async () => {
     const { myLocation, services } = await startApp(
-      createMyLocationOptions({ access: 'background' }),
+      createMyLocationOptions({ access: 'background', rules: [MY_LOCATION_RULE] }),
     );
     myLocation.disable();
     await flushPromises();
@@ -209,7 +236,7 @@ describe('tracking', () => {
   });
 
   it('is retried after the system refused it', async () => {
-    const app = await startApp(createMyLocationOptions());
+    const app = await startApp(createMyLocationOptions({ rules: [MY_LOCATION_RULE] }));
     vi.spyOn(app.services.location, 'setTrackingMode').mockRejectedValueOnce(new Error('refused'));
     await app.myLocation.requestBackgroundAccess();
     await app.returnToApp({});
