@@ -56,9 +56,8 @@ export const commonMessages = defineMessages({
     placeLimit: 'Du kannst bis zu {{limit}} Orte speichern. Lösche einen, um Platz zu schaffen.',
     saveFailed: 'Deine Änderung konnte nicht gespeichert werden. Prüfe den freien Speicherplatz.',
     noPlaces: {
-      title: 'Wo sollen wir nachsehen?',
-      message:
-        'Füge dein Zuhause, die Arbeit oder dein Reiseziel hinzu und sieh Wetter und Regenradar.',
+      title: 'Noch keine Orte',
+      message: 'Füge Wohnort, Arbeitsort oder Reiseziel hinzu, um das Wetter dort zu sehen.',
     },
     damagedData: {
       title: 'Deine Daten konnten nicht gelesen werden',
@@ -72,7 +71,7 @@ export const commonMessages = defineMessages({
     },
     unexpectedError: {
       title: 'Etwas ist schiefgelaufen',
-      message: 'Deine Orte und Warnungen sind sicher. Bitte versuche es noch einmal.',
+      message: 'Deine Orte und Warnungen bleiben erhalten. Bitte versuche es noch einmal.',
       action: 'Erneut versuchen',
     },
   },

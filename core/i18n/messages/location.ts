@@ -45,7 +45,7 @@ export const locationMessages = defineMessages({
     },
   },
   de: {
-    description: 'Folgt dir unterwegs',
+    description: 'Immer dort, wo du gerade bist',
     locating: 'Standort wird gesucht …',
     notNow: 'Jetzt nicht',
     tryAgain: 'Erneut versuchen',
@@ -58,31 +58,31 @@ export const locationMessages = defineMessages({
       servicesOff: {
         title: 'Die Ortung ist ausgeschaltet',
         message:
-          'Die Ortung ist für das ganze Gerät aus. Schalte sie in den Einstellungen ein oder suche einen Ort.',
+          'Auf diesem Gerät ist die Ortung deaktiviert. Schalte sie in den Einstellungen ein oder suche einen Ort.',
       },
       noFix: {
         title: 'Standort nicht gefunden',
         message:
-          'Dein Gerät konnte sich nicht orten. Schalte WLAN ein oder geh näher an ein Fenster und versuche es noch einmal.',
+          'Dein Gerät konnte den Standort nicht bestimmen. Schalte WLAN ein oder geh näher an ein Fenster und versuche es noch einmal.',
       },
     },
     hint: {
-      hidden: '„Mein Standort“ bleibt ausgeblendet und erhält keine Warnungen.',
+      hidden: '„Mein Standort“ bleibt ausgeblendet und löst keine Warnungen aus.',
       outdated: '„Mein Standort“ bleibt an deiner letzten bekannten Position.',
       allow: 'Erlauben',
-      dismiss: 'Ausblenden',
+      dismiss: 'Schließen',
     },
     background: {
       explanation: {
-        title: 'Nimm diese Warnung mit',
+        title: 'Auch unterwegs gewarnt',
         message:
-          'Um dich bei geschlossener App dort zu warnen, wo du bist, braucht Nieselo immer Zugriff auf den Standort. Nach mehr als 1\u00a0km Weg geht deine gerundete Position an den Warnserver. Ein Verlauf wird nicht gespeichert.',
+          'Damit Nieselo dich dort warnt, wo du gerade bist, braucht es deinen Standort auch bei geschlossener App. Bewegst du dich mehr als 1\u00a0km, erhält der Warnserver deine gerundete Position. Ein Verlauf wird nicht gespeichert.',
         action: 'Weiter',
       },
       declined: {
-        title: 'Warnungen bleiben, wo du zuletzt warst',
+        title: 'Warnungen nur für den letzten Standort',
         message:
-          'Sie gelten dort, wo du Nieselo zuletzt geöffnet hast. Damit sie dir folgen, stelle den Zugriff auf den Standort in den Einstellungen auf „Immer“.',
+          'Sie gelten dort, wo du Nieselo zuletzt geöffnet hast. Um auch unterwegs gewarnt zu werden, stelle den Standortzugriff in den Einstellungen auf „Immer“.',
         action: 'Einstellungen öffnen',
       },
     },

@@ -13,7 +13,7 @@ export const onboardingMessages = defineMessages({
     appName: 'Nieselo',
     tagline: 'Die Woche auf einen Blick. Erfahre von Regen, Frost und Wind, bevor sie da sind.',
     privacyTitle: 'Kein Konto, kein Tracking',
-    privacyMessage: 'Keine Werbung. Online liegt nur, was Warnungen brauchen.',
+    privacyMessage: 'Werbefrei. Der Server erhält nur, was für Warnungen nötig ist.',
     units: 'Deine Einheiten',
     searchPlace: 'Ort suchen',
   },

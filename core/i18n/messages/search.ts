@@ -36,7 +36,7 @@ export const searchMessages = defineMessages({
   de: {
     fieldLabel: 'Nach einem Ort suchen',
     placeholder: 'Ort oder PLZ',
-    clear: 'Suche leeren',
+    clear: 'Eingabe löschen',
     searching: 'Suche läuft',
     resultCount_one: '1 Ort gefunden',
     resultCount_other: '{{count}} Orte gefunden',
@@ -50,11 +50,11 @@ export const searchMessages = defineMessages({
     },
     noResults: {
       title: 'Kein Ort für „{{query}}“ gefunden',
-      message: 'Prüfe die Schreibweise oder suche die nächste größere Stadt.',
+      message: 'Prüfe die Schreibweise oder suche nach einem größeren Ort in der Nähe.',
     },
     offline: {
       title: 'Die Suche braucht eine Verbindung',
-      message: 'Sie geht weiter, sobald du wieder online bist. Deine Orte bleiben verfügbar.',
+      message: 'Sie wird fortgesetzt, sobald du wieder online bist. Deine Orte bleiben verfügbar.',
     },
     rateLimited: {
       title: 'Die Suche ist gerade ausgelastet',

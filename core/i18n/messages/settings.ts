@@ -55,7 +55,7 @@ export const settingsMessages = defineMessages({
       undetermined: 'Zugriff noch nicht angefragt',
       denied: 'Zugriff abgelehnt',
       servicesOff: 'Die Ortung ist ausgeschaltet',
-      foreground: 'Beim Verwenden erlaubt',
+      foreground: 'Bei geöffneter App erlaubt',
       background: 'Immer erlaubt',
       approximate: 'Nur ungefähr, Regenzeiten können abweichen',
     },

@@ -38,16 +38,16 @@ export const dataSourcesMessages = defineMessages({
     dataLabel: 'Wetter und Orte',
     softwareLabel: 'Karte, Schrift und Symbole',
     disclaimer:
-      'Nieselo ist von diesen Anbietern unabhängig. Seine Warnungen ersetzen keine amtlichen Wetterwarnungen.',
+      'Nieselo ist von diesen Anbietern unabhängig. Die Warnungen der App ersetzen keine amtlichen Wetterwarnungen.',
     metNorway: {
       purpose: 'Vorhersage',
       credit:
-        'Datenbasis: MET Norway, das Norwegische Meteorologische Institut. Nieselo rechnet die Werte um, rundet sie, fasst Tage zusammen und ergänzt fehlende Böen vom DWD oder als markierte Schätzung.',
+        'Datenbasis: MET Norway, das Norwegische Meteorologische Institut. Nieselo rechnet die Werte um, rundet sie, fasst Tage zusammen und ergänzt fehlende Böen mit DWD-Daten oder einer gekennzeichneten Schätzung.',
     },
     dwd: {
       purpose: 'Regenradar und Böen',
       credit:
-        'Datenbasis: Deutscher Wetterdienst, bereitgestellt über Bright Sky. Nieselo schneidet die Radarbilder zu, projiziert und färbt sie und leitet daraus Regenzeiten und Mengen ab.',
+        'Datenbasis: Deutscher Wetterdienst, bereitgestellt über Bright Sky. Nieselo schneidet die Radarbilder zu, projiziert sie um, färbt sie ein und leitet daraus Regenzeiten und Mengen ab.',
     },
     geoNames: {
       purpose: 'Ortssuche und Ortsnamen',

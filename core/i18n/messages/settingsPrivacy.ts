@@ -1,16 +1,16 @@
 import { defineMessages } from '../defineMessages';
 
-/** Keep these texts in step with docs/privacy.md. */
+/** Change these texts together with docs/privacy.md. */
 export const privacyMessages = defineMessages({
   en: {
     title: 'What leaves this phone',
     summary: 'Who gets which data',
     introduction:
-      'The names you give your places and your exact position stay with you. Each service that this phone contacts sees its IP address.',
+      'The names you give your places and your exact position stay with you. Each service that the app contacts sees your IP address.',
     alertServer: {
       name: 'Nieselo’s alert server',
       when: 'Only while you have an alert',
-      data: 'Stores a random ID for this phone, its push tokens, your alert settings, the alerts it sent lately, and the coordinates of places with alerts, rounded to about 100\u00a0m. For My location, each position replaces the last. Your record is deleted with your last alert, with “Delete all data”, or after 90 days without contact.',
+      data: 'Stores a random ID for this phone, its push tokens, your alert settings, the alerts it sent lately, and the coordinates of places with alerts, rounded to about 100\u00a0m. For My location, each position replaces the last. Your record is deleted when you remove your last alert or choose “Delete all data”, or after 90 days without contact.',
     },
     pushService: {
       name: 'Apple or Google',
@@ -37,11 +37,11 @@ export const privacyMessages = defineMessages({
     title: 'Was dein Gerät verlässt',
     summary: 'Wer welche Daten erhält',
     introduction:
-      'Die Namen, die du deinen Orten gibst, und deine genaue Position bleiben bei dir. Jeder Dienst, den dieses Gerät anfragt, sieht seine IP-Adresse.',
+      'Die Namen, die du deinen Orten gibst, und deine genaue Position bleiben bei dir. Jeder Dienst, den die App aufruft, sieht deine IP-Adresse.',
     alertServer: {
       name: 'Warnserver von Nieselo',
-      when: 'Nur solange du eine Warnung hast',
-      data: 'Speichert eine zufällige Kennung dieses Geräts, seine Push-Token, deine Warnregeln, die zuletzt gesendeten Warnungen und die auf etwa 100\u00a0m gerundeten Koordinaten der Orte mit Warnungen. Bei „Mein Standort“ ersetzt jede Position die vorige. Dein Eintrag wird mit der letzten Warnung, mit „Alle Daten löschen“ oder nach 90 Tagen ohne Kontakt gelöscht.',
+      when: 'Nur wenn du Warnungen nutzt',
+      data: 'Speichert eine zufällige Kennung dieses Geräts, seine Push-Token, deine Warnregeln, die zuletzt gesendeten Warnungen und die auf etwa 100\u00a0m gerundeten Koordinaten der Orte mit Warnungen. Bei „Mein Standort“ ersetzt jede Position die vorige. Dein Eintrag wird gelöscht, wenn du deine letzte Warnung entfernst oder „Alle Daten löschen“ wählst, sonst nach 90 Tagen ohne Kontakt.',
     },
     pushService: {
       name: 'Apple oder Google',
@@ -50,12 +50,12 @@ export const privacyMessages = defineMessages({
     },
     metNorway: {
       name: 'MET Norway',
-      when: 'Wenn eine Vorhersage lädt',
+      when: 'Beim Laden einer Vorhersage',
       data: 'Erhält die auf etwa 1\u00a0km gerundeten Koordinaten des Ortes und protokolliert sie mit deiner IP-Adresse.',
     },
     brightSky: {
       name: 'Bright Sky',
-      when: 'Wenn Radar oder Böen laden',
+      when: 'Beim Laden von Radar oder Böen',
       data: 'Erhält die auf etwa 100\u00a0m gerundeten Koordinaten des Ortes oder den Ausschnitt der Karte, den du ansiehst. Protokolliert sie bis zu 14 Tage ohne deine IP-Adresse.',
     },
     geoNames: {
