@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/places/place';
 import { getUpcomingHours } from '../../../core/places/placeSummary';
 import { useFormatter, useNow } from '../../../state/hooks';
-import { SPACING } from '../../../theme';
 import { AlertCountBadge } from '../../alerts/AlertCountBadge';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../components/useLayout';
@@ -14,8 +13,8 @@ import { UpcomingHours } from './UpcomingHours';
 
 /** A longer name is set smaller. */
 const MAX_LARGE_NAME_LENGTH = 14;
-/** In a narrower window the alert badge needs the whole line. */
-const HIGH_AND_LOW_MIN_WIDTH = 360;
+/** In a narrower window the alert badge does not fit beside the weather symbol. */
+const INLINE_BADGE_MIN_WIDTH = 390;
 
 interface ContentProps {
   place: Place;
@@ -25,12 +24,12 @@ interface ContentProps {
 function NameAndSentence({ rowData }: { rowData: PlaceRowData }): ReactNode {
   const variant = rowData.name.length > MAX_LARGE_NAME_LENGTH ? 'body' : 'reading';
   return (
-    <>
+    <View>
       <Text testID="place-name" variant={variant} weight="bold" maxFontSizeMultiplier={1.6}>
         {rowData.name}
       </Text>
       <PlaceSentence summary={rowData} />
-    </>
+    </View>
   );
 }
 
@@ -39,12 +38,11 @@ function HighAndLow({ rowData }: { rowData: PlaceRowData }): ReactNode {
   const today = rowData.current?.today;
   if (!today || rowData.isStale) return null;
   return (
-    <Text variant="detail" color="textSecondary" aria-label={t('places.highAndLow', today)}>
-      <Text variant="label" color="temperatureHigh">
+    <Text variant="caption" aria-label={t('places.highAndLow', today)}>
+      <Text variant="caption" weight="bold" color="temperatureHigh">
         {today.high}
-      </Text>
-      {' / '}
-      <Text variant="label" color="temperatureLow">
+      </Text>{' '}
+      <Text variant="caption" weight="bold" color="temperatureLow">
         {today.low}
       </Text>
     </Text>
@@ -66,21 +64,21 @@ function InlineContent({ place, rowData }: ContentProps): ReactNode {
   const now = useNow();
   const { width, isWide } = useLayout();
   const { forecast } = rowData.weather;
+  const isBadgeInline = width >= INLINE_BADGE_MIN_WIDTH;
+  const badge = <AlertCountBadge place={place} weather={rowData.weather} />;
   return (
     <>
       <View style={styles.main}>
         <View style={styles.line}>
           <View style={styles.leading}>
             <NameAndSentence rowData={rowData} />
+            {isBadgeInline && badge}
           </View>
-          <CurrentConditions summary={rowData} size="large" />
+          <CurrentConditions summary={rowData} size="large">
+            <HighAndLow rowData={rowData} />
+          </CurrentConditions>
         </View>
-        <View style={styles.line}>
-          <View style={styles.leading}>
-            <AlertCountBadge place={place} weather={rowData.weather} />
-          </View>
-          {width >= HIGH_AND_LOW_MIN_WIDTH && <HighAndLow rowData={rowData} />}
-        </View>
+        {!isBadgeInline && badge}
       </View>
       {isWide && <UpcomingHours hours={getUpcomingHours(place, forecast, now, formatter)} />}
     </>
@@ -102,9 +100,12 @@ export const PlaceCardContent = memo(function PlaceCardContent({
   );
 });
 
+const CARD_PADDING = 14;
+const LINE_GAP = 7;
+
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: 'row', paddingVertical: 14 },
-  main: { flex: 1, gap: 7, paddingRight: SPACING.lg },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  leading: { flex: 1 },
+  content: { flex: 1, flexDirection: 'row', paddingVertical: CARD_PADDING },
+  main: { flex: 1, gap: LINE_GAP, paddingRight: CARD_PADDING },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  leading: { flex: 1, gap: LINE_GAP },
 });

@@ -50,6 +50,7 @@ export function useRowDrag(place: Place, reorder: PlaceReorder, onStart: () => v
     rowGesture: createGesture(ROW_LONG_PRESS_MS).withTestId(`drag-${place.id}`),
     handleGesture: isMovable ? createGesture(HANDLE_LONG_PRESS_MS) : null,
     isDragged,
+    // Only ever raise the dragged row: Fabric reinserts a view that moves down, which ends its pan.
     style: { zIndex: isDragged ? 1 : 0, transform: [{ translateY }, { scale }] },
   };
 }
