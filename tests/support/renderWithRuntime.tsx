@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { RuntimeProvider } from '../../state/RuntimeProvider';
 import { advanceTimers } from './screenActions';
 import { startTestRuntime } from './startTestRuntime';
@@ -10,7 +11,9 @@ export async function renderWithRuntime(element, options = {}) {
   const { runtime, services } = await startTestRuntime(options);
   render(
     <RuntimeProvider services={services} runtime={runtime}>
-      {element}
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {element}
+      </SafeAreaInsetsContext>
     </RuntimeProvider>,
   );
   await advanceTimers(0);

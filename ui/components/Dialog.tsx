@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, usePalette } from '../../theme';
 import { MessageCard, type MessageCardProps } from './MessageCard';
 
@@ -11,6 +12,7 @@ interface DialogProps extends MessageCardProps {
 /** A modal question that is visible while it is mounted. */
 export function Dialog({ onDismiss, ...cardProps }: DialogProps): ReactNode {
   const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -22,9 +24,14 @@ export function Dialog({ onDismiss, ...cardProps }: DialogProps): ReactNode {
     >
       <ScrollView
         alwaysBounceVertical={false}
+        // Otherwise a focused field below the dialog would take the first tap to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         onAccessibilityEscape={onDismiss}
         style={{ backgroundColor: palette.scrim }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          { paddingVertical: Math.max(top, bottom, SPACING.xl) },
+        ]}
       >
         <MessageCard {...cardProps} />
       </ScrollView>
@@ -33,5 +40,5 @@ export function Dialog({ onDismiss, ...cardProps }: DialogProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
 });

@@ -13,7 +13,8 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
   const palette = usePalette();
   return (
     <NativeSwitch
-      aria-label={label}
+      // Unlike `View`, React Native's `Switch` does not map `aria-label` to the native prop.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ false: palette.outline, true: palette.precipitation }}

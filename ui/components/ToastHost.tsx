@@ -9,7 +9,7 @@ import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-/** Every screen of the stack has a host, because an iOS modal would cover a single one at the root. */
+/** Each screen of the stack positions its own host, above its tab bar or the keyboard. */
 export function ToastHost({ bottom }: { bottom: number }): ReactNode {
   const runtime = useRuntime();
   const palette = usePalette();

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { deleteAllData } from '../../state/deleteAllData';
 import { useFormatter, useSession } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
-import { Button } from '../components/Button';
-import { Dialog } from '../components/Dialog';
+import { ConfirmationDialog } from '../components/ConfirmationDialog';
 import { IconTile } from '../components/IconTile';
 import { Row } from '../components/Row';
 
@@ -31,19 +30,14 @@ export function DeleteAllDataRow(): ReactNode {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmationDialog
           graphic={<IconTile icon={TrashIcon} color="danger" size={64} />}
           title={t('settings.deleteAll.title')}
           message={t(isOnline ? 'settings.deleteAll.message' : 'settings.deleteAll.offlineMessage')}
-          onDismiss={closeDialog}
-        >
-          <Button
-            variant="danger"
-            label={t('settings.deleteAll.confirm')}
-            onPress={confirmDeletion}
-          />
-          <Button variant="secondary" label={t('common.cancel')} onPress={closeDialog} />
-        </Dialog>
+          confirmLabel={t('settings.deleteAll.confirm')}
+          onConfirm={confirmDeletion}
+          onCancel={closeDialog}
+        />
       )}
     </>
   );

@@ -49,6 +49,11 @@ describe('My location', () => {
     expect(await screen.findByText(expectedStatus)).toBeVisible();
   });
 
+  it('labels its native switch for screen readers', async () => {
+    await renderSettings();
+    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'My location');
+  });
+
   it('is turned on by its switch', async () => {
     const { runtime } = await renderSettings();
     await setMyLocationSwitch(true);
