@@ -33,7 +33,7 @@ export function OnboardingScreen(): ReactNode {
 
   function openSearch(): void {
     leaveOnboarding(runtime);
-    router.push('/search');
+    router.navigate('/search');
   }
 
   return (

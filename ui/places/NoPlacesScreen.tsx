@@ -25,7 +25,7 @@ export function NoPlacesScreen({ title }: { title: string }): ReactNode {
           <Button
             icon={PlusIcon}
             label={t('common.addPlace')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
           <MyLocationButton variant="secondary" />
         </MessageCard>

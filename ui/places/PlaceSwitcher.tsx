@@ -83,7 +83,7 @@ export function PlaceSwitcher(): ReactNode {
         icon={MagnifyingGlassIcon}
         color="primary"
         label={formatter.t('common.addPlace')}
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
       />
     </View>
   );

@@ -51,7 +51,7 @@ export function PlacesPanel(): ReactNode {
         <IconButton
           icon={PlusIcon}
           label={t('common.addPlace')}
-          onPress={() => router.push('/search')}
+          onPress={() => router.navigate('/search')}
         />
       </View>
       <View role="radiogroup" aria-label={t('common.tabs.places')}>

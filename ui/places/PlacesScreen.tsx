@@ -7,6 +7,7 @@ import { useFormatter, usePlaces, useUserData } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { checkPlaceLimit, selectIsPlaceLimitReached } from '../../state/userData/placeActions';
 import { CARD_GAP } from '../../theme';
+import { openPlaceDetail } from '../alerts/alertRoutes';
 import { IconButton } from '../components/IconButton';
 import { TabScreen } from '../components/TabScreen';
 import { Text } from '../components/Text';
@@ -20,7 +21,7 @@ function AddPlaceButton(): ReactNode {
   const runtime = useRuntime();
   const { t } = useFormatter();
   function openSearch(): void {
-    if (checkPlaceLimit(runtime)) router.push('/search');
+    if (checkPlaceLimit(runtime)) router.navigate('/search');
   }
   return (
     <IconButton icon={PlusIcon} color="primary" label={t('common.addPlace')} onPress={openSearch} />
@@ -52,7 +53,7 @@ function PlaceListScreen({ places }: { places: readonly Place[] }): ReactNode {
 
   /** While a row is swiped open, a press anywhere in the list only closes it. */
   function handleRowPress(place: Place): void {
-    if (openPlaceId === null) router.push(`/place/${place.id}`);
+    if (openPlaceId === null) openPlaceDetail(place.id);
     else setOpenPlaceId(null);
   }
 

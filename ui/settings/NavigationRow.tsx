@@ -18,7 +18,7 @@ export function NavigationRow({ path, ...rowProps }: NavigationRowProps): ReactN
     <Row
       {...rowProps}
       accessory={<CaretRightIcon size={16} weight="bold" color={palette.textSecondary} />}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
     />
   );
 }
