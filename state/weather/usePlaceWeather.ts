@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { needsGustForecast } from '../../core/forecast/gusts';
 import type { PlaceWeather } from '../../core/forecast/placeWeather';
 import type { Coordinates } from '../../core/places/coordinates';
@@ -8,6 +8,7 @@ import { isRadarRunStale, RADAR_CACHE_MS, type Nowcast } from '../../core/radar/
 import type { Timestamp } from '../../core/time/duration';
 import { useSession } from '../hooks';
 import { useRuntime } from '../RuntimeProvider';
+import { ScreenFocusContext } from '../screenFocus';
 import { combineForecasts } from './placeWeather';
 import { getForecastQuery, getGustQuery, getNowcastQuery } from './weatherQueries';
 
@@ -34,20 +35,24 @@ export function usePlaceWeather(location: Coordinates): PlaceWeatherState {
   const runtime = useRuntime();
   // iOS mounts the screens for a background task too, and MET Norway forbids requests then.
   const isForeground = useSession((session) => session.isForeground);
+  const isScreenFocused = useContext(ScreenFocusContext);
   const isCovered = isInRadarCoverage(location);
 
   const { data: baseForecast, isError } = useQuery({
     ...getForecastQuery(runtime, location),
+    subscribed: isScreenFocused,
     enabled: isForeground,
   });
   const needsGusts =
     baseForecast !== undefined && needsGustForecast(baseForecast, baseForecast.fetchedAt);
   const { data: gustForecast } = useQuery({
     ...getGustQuery(runtime, location),
+    subscribed: isScreenFocused,
     enabled: isForeground && needsGusts,
   });
   const nowcastQuery = useQuery({
     ...getNowcastQuery(runtime, location),
+    subscribed: isScreenFocused,
     enabled: isForeground && isCovered,
   });
   const nowcast = nowcastQuery.data ?? null;

@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenFocusContext } from '../../state/screenFocus';
 import { CARD_GAP, MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { EdgeFade } from './EdgeFade';
 import { Text } from './Text';
@@ -25,6 +27,7 @@ export function TabScreen({
 }: TabScreenProps): ReactNode {
   const { contentInsets, isLandscape } = useLayout();
   const statusBarHeight = useSafeAreaInsets().top;
+  const isFocused = useIsFocused();
   return (
     <View style={[styles.screen, { paddingTop: statusBarHeight }]}>
       <ScrollView
@@ -49,7 +52,7 @@ export function TabScreen({
               {action}
             </View>
           )}
-          {children}
+          <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
         </View>
       </ScrollView>
       {!isLandscape && <EdgeFade edge="bottom" height={contentInsets.bottom - CARD_GAP} />}

@@ -2,8 +2,9 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { HOUR_MS } from '../../../core/time/duration';
 import { prefetchPlaceWeather } from '../../../state/weather/placeWeather';
-import { createRule, HAMBURG, MUNICH, MY_LOCATION, OSLO } from '../../support/factories';
+import { createRule, HAMBURG, MUNICH, MY_LOCATION, NOW, OSLO } from '../../support/factories';
 import { createMyLocationOptions, createNumberedPlaces } from '../../support/placeFixtures';
 import { fireLayout, renderApp } from '../../support/renderApp';
 import { advanceTimers, pressButton } from '../../support/screenActions';
@@ -15,6 +16,11 @@ async function renderPlaces(options = {}) {
   await fireLayout('place-list', { width: 358, height: 330 });
   await advanceTimers(ANIMATION_MS);
   return app;
+}
+
+async function openTab(name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTimers(ANIMATION_MS);
 }
 
 function getPlaceNames() {
@@ -75,10 +81,45 @@ it('repeats no cached request when it opens with 20 places', async () => {
   const { runtime, services } = await renderApp({ path: '/settings', places });
   await act(() => Promise.all(places.map((place) => prefetchPlaceWeather(runtime, place))));
   services.requestedUrls.length = 0;
-  fireEvent.press(screen.getByRole('tab', { name: 'Places' }));
-  await advanceTimers(ANIMATION_MS);
+  await openTab('Places');
   expect(screen.getAllByText(/\d°$/)).toHaveLength(20);
   expect(services.requestedUrls).toEqual([]);
+});
+
+it('opens Search once after a double tap on "+"', async () => {
+  const { getPathname } = await renderPlaces();
+  const addButton = screen.getByRole('button', { name: 'Add a place' });
+  fireEvent.press(addButton);
+  fireEvent.press(addButton);
+  await pressButton('Close');
+  expect(getPathname()).toBe('/places');
+});
+
+describe('behind another tab', () => {
+  async function hidePlacesForOneHour() {
+    const app = await renderPlaces({ places: [MUNICH], scenario: { weather: 'rainSoon' } });
+    await openTab('Settings');
+    app.services.requestedUrls.length = 0;
+    await app.updateEnvironment({ fixedTime: NOW + HOUR_MS });
+    await advanceTimers(ANIMATION_MS);
+    return app;
+  }
+
+  it('requests no weather', async () => {
+    const { services } = await hidePlacesForOneHour();
+    expect(services.requestedUrls).toEqual([]);
+  });
+
+  it('does not render its rows when the clock advances', async () => {
+    await hidePlacesForOneHour();
+    expect(screen.getByText('Rain from 14:35', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('updates its rows when it is shown again', async () => {
+    await hidePlacesForOneHour();
+    await openTab('Places');
+    expect(screen.getByText('Rain until 15:35')).toBeVisible();
+  });
 });
 
 describe('dragging', () => {
@@ -129,6 +170,18 @@ describe('swiping', () => {
     await swipeRow(MUNICH, 300);
     await pressButton('Undo');
     expect(getPlaceNames()).toEqual(['Munich']);
+  });
+
+  it('can be undone while the forecast service fails', async () => {
+    const { updateEnvironment } = await renderApp({ places: [MUNICH, HAMBURG] });
+    await openTab('Places');
+    await updateEnvironment({
+      fixedTime: NOW + HOUR_MS,
+      scenario: { forecastFault: 'serverError' },
+    });
+    await swipeRow(MUNICH, 300);
+    await pressButton('Undo');
+    expect(getPlaceNames()).toEqual(['Munich', 'Hamburg']);
   });
 
   it('is closed by a press on any row, which opens nothing', async () => {
