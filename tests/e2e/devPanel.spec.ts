@@ -1,16 +1,13 @@
 import { createRule, NOW } from '../support/factories';
 import { resolveLaunchOptions } from '../support/launchOptions';
-import { startAlertServer } from './support/alertServer';
-import { expect, test } from './support/app';
+import { expect } from './support/app';
+import { test } from './support/serverTest';
 
 const DEV_SERVER_URL = 'http://localhost:3000';
 
-let server;
-
 // Launches as `npm run dev` does, without the test environment that hides the panel.
 // The `app` fixture is requested only because it fails a test in which the app throws.
-test.beforeEach(async ({ page, app: _app }) => {
-  server = await startAlertServer();
+test.beforeEach(async ({ page, server, app: _app }) => {
   await page.route(`${DEV_SERVER_URL}/**`, (route) =>
     route.continue({ url: route.request().url().replace(DEV_SERVER_URL, server.url) }),
   );
@@ -20,8 +17,6 @@ test.beforeEach(async ({ page, app: _app }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Open dev panel' }).tap();
 });
-
-test.afterEach(() => server.stop());
 
 async function selectOption(page, pageName, label) {
   await page.getByRole('radio', { name: pageName }).tap();
