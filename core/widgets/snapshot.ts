@@ -35,9 +35,8 @@ export interface WidgetLabels {
   meteogramRange: string;
   /** "min" */
   minuteUnit: string;
-  /** Replaces a countdown that has reached zero. */
+  /** Spoken before the current, the highest and the lowest temperature. */
   now: string;
-  /** Spoken before a high and a low temperature. */
   high: string;
   low: string;
   noPlace: WidgetMessage;
@@ -109,7 +108,7 @@ export interface WidgetRain {
     startsAt: Timestamp;
     /** "Rain in {minutes} min" */
     template: TextTemplate;
-    /** For widgets that cannot count down: "In 20 min (at 14:15)" */
+    /** For widgets that cannot count down: "20 min as of 14:15" */
     datedText: string;
   } | null;
   /** The 5-minute steps from the current one. Empty without radar. */

@@ -32,7 +32,9 @@ function escapeHtml(text: string): string {
 }
 
 async function displayCountdown(push: AlertPush, { title, body }: NotificationText): Promise<void> {
-  const remainingMs = Date.parse(push.expiresAt) - systemClock.now();
+  const now = systemClock.now();
+  const startsAt = Date.parse(push.triggeredFor);
+  const remainingMs = Date.parse(push.expiresAt) - now;
   if (remainingMs <= 0) return;
   await notifyKit.displayNotification({
     id: push.eventId,
@@ -47,8 +49,9 @@ async function displayCountdown(push: AlertPush, { title, body }: NotificationTe
       ongoing: true,
       autoCancel: false,
       onlyAlertOnce: true,
-      timestamp: Date.parse(push.triggeredFor),
-      showChronometer: true,
+      timestamp: startsAt,
+      // A chronometer shows a negative time after its timestamp.
+      showChronometer: now < startsAt,
       chronometerDirection: 'down',
       // Removes the countdown even if its "end" push never arrives.
       timeoutAfter: remainingMs,

@@ -48,8 +48,8 @@ function buildPushFixture({ push: pushOverrides, place = MUNICH, ...formatterOpt
   const activityStart = createRelayMessage(token, { ...push, action: 'start' }, 'app.nieselo');
   return {
     userInfo: notification.data,
-    attributes: activityStart.attributes,
-    contentState: activityStart['content-state'],
+    attributes: activityStart.data.aps.attributes,
+    contentState: activityStart.data.aps['content-state'],
     snapshot: buildWidgetSnapshot([{ place, rules, weather: NO_WEATHER }], formatter, NOW),
     appText: formatAlertNotification(push, place, formatter),
   };

@@ -36,8 +36,9 @@ interface RainLayout {
 function getDatedText(
   { countdown }: WidgetRain,
   { body, textScale }: WidgetFrame,
+  maxHeight: number,
 ): string | undefined {
-  if (!countdown) return undefined;
+  if (!countdown || getTextHeight('caption', textScale) > maxHeight) return undefined;
   const { datedText } = countdown;
   return estimateTextWidth(datedText, 'caption', textScale) <= body.width ? datedText : undefined;
 }
@@ -47,11 +48,11 @@ function getLayout(rain: WidgetRain, frame: WidgetFrame): RainLayout {
   const { body, textScale } = frame;
   const headlineBounds = { width: body.width, height: body.height * MAX_HEADLINE_FRACTION };
   const headlineSize = fitFontSize(rain.headline, 'headline', headlineBounds);
-  const datedText = getDatedText(rain, frame);
-  const datedHeight = datedText ? getTextHeight('caption', textScale) : 0;
-  const freeHeight = body.height - getLineHeight(headlineSize) - datedHeight;
-
+  const heightBelowHeadline = body.height - getLineHeight(headlineSize);
   const lineHeight = getTextHeight('body', textScale);
+  const datedText = getDatedText(rain, frame, heightBelowHeadline - lineHeight);
+  const freeHeight = heightBelowHeadline - (datedText ? getTextHeight('caption', textScale) : 0);
+
   const fullLineCount = Math.ceil(
     estimateTextWidth(rain.text, 'body', textScale) / (body.width * LINE_FILL_FRACTION),
   );

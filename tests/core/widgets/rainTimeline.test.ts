@@ -41,13 +41,13 @@ describe('rain from the radar', () => {
     );
     expect(rain.countdown).toMatchObject({
       startsAt: Date.parse('2027-04-11T14:20+02:00'),
-      datedText: 'In 5 min (at 14:15)',
+      datedText: '5 min as of 14:15',
     });
   });
 
   it('rounds the minutes up', () => {
     const rain = readRain({ now: NOW + 1.5 * MINUTE_MS, nowcast: SHOWER });
-    expect(rain.countdown.datedText).toBe('In 19 min (at 14:16)');
+    expect(rain.countdown.datedText).toBe('19 min as of 14:16');
   });
 
   it('counts down to snow when the forecast symbol says snow', () => {

@@ -68,6 +68,12 @@ describe('presentCountdown', () => {
     ]);
   });
 
+  it('shows no chronometer for a push that arrives after the event has started', async () => {
+    jest.spyOn(systemClock, 'now').mockReturnValue(Date.parse('2027-04-11T12:40Z'));
+    await presentCountdown(START, TEXT);
+    expect(getNotifications()[0].android.showChronometer).toBe(false);
+  });
+
   it('times out 15 min after the event starts', async () => {
     await presentCountdown(START, TEXT);
     expect(getNotifications()[0].android.timeoutAfter).toBe(35 * MINUTE_MS);

@@ -129,7 +129,7 @@ describe('the next rain widget', () => {
     expect(getTexts(buildTree('NextRain'))).toEqual([
       'Munich',
       '14:35',
-      'In 20 min (at 14:15)',
+      '20 min as of 14:15',
       'Rain from 14:35, about 2.4 mm',
       'Radar 14:15',
     ]);
@@ -141,7 +141,7 @@ describe('the next rain widget', () => {
       now: writtenAt,
       nowcast: createNowcast(SHOWER_STEPS_MM, writtenAt),
     });
-    expect(getTexts(buildTree('NextRain', { snapshot }))).toContain('In 5 min (at 14:15)');
+    expect(getTexts(buildTree('NextRain', { snapshot }))).toContain('5 min as of 14:15');
   });
 
   it('makes no radar claim on the next morning', () => {
