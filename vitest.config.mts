@@ -16,7 +16,10 @@ export default defineConfig({
           exclude: ['tests/server/**', 'tests/recordings/**'],
         },
       },
-      { extends: true, test: { name: 'server', include: ['tests/server/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'server', isolate: false, include: ['tests/server/**/*.test.ts'] },
+      },
       { extends: true, test: { name: 'recordings', include: ['tests/recordings/**/*.test.ts'] } },
     ],
   },
