@@ -113,6 +113,7 @@ async function resolveEvents(
   eventIds: readonly string[],
   now: Timestamp,
 ): Promise<void> {
+  if (eventIds.length === 0) return;
   await transaction
     .update(alertEvents)
     .set({ state: 'resolved', pushDueAt: getPushDueAtAfterChange(now) })
@@ -124,6 +125,7 @@ async function updateEvents(
   changes: readonly FiringChange[],
   now: Timestamp,
 ): Promise<void> {
+  if (changes.length === 0) return;
   await transaction.execute(sql`
     update alert_events
     set (${stateColumns}) = (${stateValues}),
@@ -139,6 +141,7 @@ async function insertEvents(
   changes: readonly FiringChange[],
   now: Timestamp,
 ): Promise<void> {
+  if (changes.length === 0) return;
   await transaction.execute(sql`
     insert into alert_events (${stateColumns}, rain_profile, rule_key, push_due_at)
     select ${stateValues}, "rainProfile", "ruleKey", ${toIsoString(now)}

@@ -11,6 +11,8 @@ import { equalsAny } from './sqlExpressions';
 /** MET Norway's limit for polling on behalf of push notifications. */
 const MIN_FORECAST_INTERVAL_MS = 10 * MINUTE_MS;
 const REFRESH_RETRY_DELAY_MS = 2 * MINUTE_MS;
+/** Amortises the scan past locations that no rule needs, and delays a new location by seconds. */
+const DUE_LOCATIONS_PER_QUERY = 20;
 
 export type ForecastLocation = typeof forecastLocations.$inferSelect;
 export type CachedResource = 'forecast' | 'gusts';
@@ -36,37 +38,44 @@ export async function requestLocationEvaluations(
     on conflict (key) do update set evaluation_due_at = excluded.evaluation_due_at`);
 }
 
-/**
- * The location whose `resource` has been due the longest. The claim postpones the due time, which
- * keeps other instances away and schedules the retry of a request that fails.
- */
-export async function claimLocationRefresh(
+/** The locations whose `resource` has been due the longest and that a rule needs. */
+export async function findDueLocationKeys(
   database: Database,
   resource: CachedResource,
   now: Timestamp,
-): Promise<ForecastLocation | null> {
-  const dueField = `${resource}DueAt` as const;
+): Promise<string[]> {
+  const dueAt = forecastLocations[`${resource}DueAt`];
   const needsResource = resource === 'gusts' ? eq(rules.type, 'wind') : undefined;
   const dependentRules = database
     .select({ key: rules.key })
     .from(rules)
     .where(and(eq(rules.locationKey, forecastLocations.key), needsResource));
-  const isDue = lte(forecastLocations[dueField], now);
-  const [oldest] = await database
+  const locations = await database
     .select({ key: forecastLocations.key })
     .from(forecastLocations)
-    .where(and(isDue, exists(dependentRules)))
-    .orderBy(forecastLocations[dueField])
-    .limit(1);
-  if (!oldest) return null;
+    .where(and(lte(dueAt, now), exists(dependentRules)))
+    .orderBy(dueAt)
+    .limit(DUE_LOCATIONS_PER_QUERY);
+  return locations.map((location) => location.key);
+}
 
+/**
+ * Null when another instance has claimed the location first. The claim postpones the due time,
+ * which also schedules the retry of a request that fails.
+ */
+export async function claimLocationRefresh(
+  database: Database,
+  locationKey: string,
+  resource: CachedResource,
+  now: Timestamp,
+): Promise<ForecastLocation | null> {
+  const dueField = `${resource}DueAt` as const;
   const [location] = await database
     .update(forecastLocations)
     .set({ [dueField]: now + REFRESH_RETRY_DELAY_MS })
-    .where(and(eq(forecastLocations.key, oldest.key), isDue))
+    .where(and(eq(forecastLocations.key, locationKey), lte(forecastLocations[dueField], now)))
     .returning();
-  // No row means that another instance has claimed this location first.
-  return location ?? claimLocationRefresh(database, resource, now);
+  return location ?? null;
 }
 
 async function saveWeather(

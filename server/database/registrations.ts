@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { resetsFiringState } from '../../core/alerts/firingState';
 import type { Registration } from '../../core/registration/registration';
-import type { Timestamp } from '../../core/time/duration';
+import { toIsoString, type Timestamp } from '../../core/time/duration';
 import { runTransaction, type Database, type QueryRunner } from './connection';
 import { requestLocationEvaluations } from './forecastLocations';
 import { getPushDueAtAfterChange, mayNeedPush } from './pushQueue';
@@ -12,10 +12,12 @@ import {
   type RuleRow,
 } from './registrationRows';
 import { diffRows } from './rowDiff';
-import { alertEvents, devices, places, rules } from './schema';
+import { alertEvents, places, rules } from './schema';
 import { equalsAny } from './sqlExpressions';
 
 type StoredRule = typeof rules.$inferSelect;
+
+// The upserts are plain SQL, because the query builder costs more time than their execution.
 
 /** Also locks the device. Returns its key. */
 async function upsertDevice(
@@ -24,14 +26,16 @@ async function upsertDevice(
   { pushToken, pushToStartToken }: Registration,
   now: Timestamp,
 ): Promise<number> {
-  const values = { pushToken, pushToStartToken: pushToStartToken ?? null, lastContactAt: now };
-  const [device] = await transaction
-    .insert(devices)
-    .values({ idHash, ...values })
-    .onConflictDoUpdate({ target: devices.idHash, set: values })
-    .returning({ key: devices.key });
+  const { rows } = await transaction.execute<{ key: string }>(sql`
+    insert into devices (id_hash, push_token, push_to_start_token, last_contact_at)
+    values (${idHash}, ${pushToken}, ${pushToStartToken ?? null}, ${toIsoString(now)})
+    on conflict (id_hash) do update
+    set push_token = excluded.push_token, push_to_start_token = excluded.push_to_start_token,
+      last_contact_at = excluded.last_contact_at
+    returning key`);
+  const [device] = rows;
   if (!device) throw new Error('device upsert returned 0 rows, expected 1');
-  return device.key;
+  return Number(device.key);
 }
 
 async function upsertPlaces(

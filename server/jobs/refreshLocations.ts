@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import {
   claimLocationRefresh,
+  findDueLocationKeys,
   getRecentGusts,
   saveForecast,
   saveGusts,
@@ -56,10 +57,15 @@ export async function refreshLocations(
   resource: CachedResource,
   signal?: AbortSignal,
 ): Promise<void> {
+  const { database, clock } = context;
   const { provider, refreshLocation } = SOURCES[resource];
   const pendingRefreshes = new Set<Promise<void>>();
 
-  function startRefresh(location: ForecastLocation): void {
+  async function startRefresh(locationKey: string): Promise<void> {
+    if (signal?.aborted) return;
+    const location = await claimLocationRefresh(database, locationKey, resource, clock.now());
+    if (!location) return;
+    await waitForRequestSlot(context, provider);
     const refresh = refreshLocation(context, location)
       .catch((error) => reportProviderFailure(context, resource, error))
       .finally(() => pendingRefreshes.delete(refresh));
@@ -67,10 +73,9 @@ export async function refreshLocations(
   }
 
   while (!signal?.aborted) {
-    const location = await claimLocationRefresh(context.database, resource, context.clock.now());
-    if (location) {
-      await waitForRequestSlot(context, provider);
-      startRefresh(location);
+    const locationKeys = await findDueLocationKeys(database, resource, clock.now());
+    if (locationKeys.length > 0) {
+      for (const locationKey of locationKeys) await startRefresh(locationKey);
     } else if (pendingRefreshes.size > 0) {
       await Promise.race([Promise.all(pendingRefreshes), sleep(CLAIM_INTERVAL_MS)]);
     } else {

@@ -10,8 +10,8 @@ const HOUR_COUNT = 120;
 /** One character per hour: "F" for frost, "." for mild. */
 const patternArbitrary = fc
   .array(fc.tuple(fc.nat(20), fc.nat(12)), { maxLength: 10 })
-  .map((spells) =>
-    spells
+  .map((periods) =>
+    periods
       .map(([mildHours, frostHours]) => '.'.repeat(mildHours) + 'F'.repeat(frostHours))
       .join('')
       .slice(0, HOUR_COUNT)
@@ -25,7 +25,7 @@ function toSamples(pattern) {
 const ruleArbitrary = fc.constantFrom(FROST_RULE, { ...FROST_RULE, delivery: 'liveActivity' });
 
 /** Every few hours the data is replaced by an unrelated forecast or goes missing. */
-const erraticDataArbitrary = fc
+const unstableDataArbitrary = fc
   .tuple(
     fc.array(fc.option(patternArbitrary), { minLength: 1, maxLength: 20 }),
     fc.integer({ min: 1, max: 12 }),
@@ -65,7 +65,7 @@ describe('firing state properties', () => {
   });
 
   it('never fires twice within 6 h', () => {
-    const property = fc.property(ruleArbitrary, erraticDataArbitrary, (rule, getSamples) => {
+    const property = fc.property(ruleArbitrary, unstableDataArbitrary, (rule, getSamples) => {
       const { firingHours } = simulateFiring({ rule, getSamples });
 
       const intervals = firingHours.slice(1).map((hour, index) => hour - firingHours[index]);
@@ -76,7 +76,7 @@ describe('firing state properties', () => {
   });
 
   it('fires only when the next 24 hours have frost', () => {
-    const property = fc.property(ruleArbitrary, erraticDataArbitrary, (rule, getSamples) => {
+    const property = fc.property(ruleArbitrary, unstableDataArbitrary, (rule, getSamples) => {
       for (const hour of simulateFiring({ rule, getSamples }).firingHours) {
         const windowSamples = getSamples(hour).slice(hour, hour + 24);
         expect(windowSamples.map((sample) => sample.value)).toContain(-3);
@@ -87,7 +87,7 @@ describe('firing state properties', () => {
   });
 
   it('changes nothing when an evaluation is repeated', () => {
-    const property = fc.property(erraticDataArbitrary, fc.nat(100), (getSamples, lastHour) => {
+    const property = fc.property(unstableDataArbitrary, fc.nat(100), (getSamples, lastHour) => {
       const { state } = simulateFiring({ getSamples, lastHour });
 
       const repeated = advanceFiringState(

@@ -10,13 +10,13 @@ import {
   OTHER_DEVICE_ID,
   OTHER_PUSH_TOKEN,
   parseTime,
+  PAUSED_REGISTRATION,
   PUSH_TOKEN,
 } from '../support/fixtures';
 import { setUpServerTests } from '../support/testServer';
 
 const { startServer } = setUpServerTests();
 const RELAY_ERROR = new Error('relay is unreachable');
-const PAUSED_REGISTRATION = createRegistration({ rules: [{ ...FROST_RULE, paused: true }] });
 
 async function startServerWithPendingEvent(registration = createRegistration()) {
   const server = await startServer({ periods: [FROST_NIGHT] });

@@ -9,13 +9,13 @@ import {
   FROST_RULE,
   OTHER_PUSH_TOKEN,
   parseTime,
+  PAUSED_REGISTRATION,
   PUSH_TOKEN,
   WIND_RULE,
 } from '../support/fixtures';
 import { setUpServerTests } from '../support/testServer';
 
 const { startServer } = setUpServerTests();
-const PAUSED_REGISTRATION = createRegistration({ rules: [{ ...FROST_RULE, paused: true }] });
 
 async function startServerAfterFrostPush(periods = [FROST_NIGHT]) {
   const server = await startServer({ periods });

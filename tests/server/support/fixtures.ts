@@ -32,6 +32,8 @@ export function createRegistration({ places = [MUNICH], ...overrides } = {}) {
   };
 }
 
+export const PAUSED_REGISTRATION = createRegistration({ rules: [{ ...FROST_RULE, paused: true }] });
+
 export function createFrostRegistration(place, pushToken = PUSH_TOKEN) {
   const rules = [{ ...FROST_RULE, placeId: place.id }];
   return createRegistration({ pushToken, places: [place], rules });

@@ -31,8 +31,8 @@ export function waitUntil(assertion) {
   return vi.waitFor(assertion, { timeout: 45_000, interval: 25 });
 }
 
-/** The surroundings of a server, which the instances of one test share. */
-function createSurroundings() {
+/** The instances of one test share these. */
+function createFakes() {
   const clock = { time: NOW, now: () => clock.time };
   return {
     clock,
@@ -42,8 +42,8 @@ function createSurroundings() {
   };
 }
 
-async function startInstance(surroundings, environment) {
-  const { clock, providers, pushSender, logLines } = surroundings;
+async function startInstance(fakes, environment) {
+  const { clock, providers, pushSender, logLines } = fakes;
   const context = await createServerContext({
     config: parseConfig({ ...DEV_ENVIRONMENT, ...environment }),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
@@ -62,7 +62,7 @@ async function startInstance(surroundings, environment) {
   }
 
   return {
-    ...surroundings,
+    ...fakes,
     context,
     api,
     sendRequest,
@@ -71,7 +71,7 @@ async function startInstance(surroundings, environment) {
     readRows: (table) => context.database.select().from(table),
     /** The id of the transaction that last wrote each row. */
     readRowVersions: (table) => context.database.select({ xmin: sql`xmin` }).from(table),
-    startOtherInstance: () => startInstance(surroundings, environment),
+    startOtherInstance: () => startInstance(fakes, environment),
 
     /** Evaluates and delivers at `time`. Returns the pushes of this run, each with its token. */
     async evaluateRules(time = clock.time) {
@@ -99,7 +99,7 @@ async function startInstance(surroundings, environment) {
 
 /** A server instance on `databaseUrl` that stops when the test ends. */
 export function startServerOn(databaseUrl, environment = {}) {
-  return startInstance(createSurroundings(), { DATABASE_URL: databaseUrl, ...environment });
+  return startInstance(createFakes(), { DATABASE_URL: databaseUrl, ...environment });
 }
 
 /** Gives the test file a temporary database. `startServer` empties it and starts an instance. */
