@@ -3,8 +3,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useSession } from '../../state/hooks';
 import { useRuntime } from '../../state/RuntimeProvider';
 
-// Full screen, because safe-area insets and keyboard avoidance are measured from the window.
-const MODAL_OPTIONS = { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } as const;
+// Pushed like any other screen. iOS does not dismiss a presented screen while a `Dialog` on it is
+// still fading out, and react-native-screens would then wait for that dismissal for ever.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export function RootStack(): ReactNode {
   const { session } = useRuntime();
