@@ -4,7 +4,7 @@ import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useFormatter } from '../../state/hooks';
 import { PAGE_MARGIN, RADIUS, usePalette } from '../../theme';
 import { Text } from '../components/Text';
@@ -17,6 +17,12 @@ const TABS = [
   { routeName: 'places', labelKey: 'common.tabs.places', TabIcon: MapPinIcon },
   { routeName: 'settings', labelKey: 'common.tabs.settings', TabIcon: GearSixIcon },
 ] as const;
+
+// iOS has no trait for the roles "tablist" and "tab", and Android none for "tabbar".
+const TAB_BAR_ROLE = Platform.select<AccessibilityProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const palette = usePalette();
@@ -68,7 +74,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       ]}
     >
       <View
-        role="tablist"
+        {...TAB_BAR_ROLE}
         style={[
           styles.bar,
           isLandscape ? styles.sideBar : styles.bottomBar,

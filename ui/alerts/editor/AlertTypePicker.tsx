@@ -4,7 +4,7 @@ import { formatAlertType } from '../../../core/alerts/alertText';
 import { ALERT_TYPES, type AlertType } from '../../../core/alerts/rule';
 import { useFormatter } from '../../../state/hooks';
 import { useServices } from '../../../state/RuntimeProvider';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, usePalette } from '../../../theme';
+import { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING, usePalette } from '../../../theme';
 import { ALERT_TYPE_ICONS } from '../../components/alertTypeIcons';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -22,7 +22,7 @@ export function AlertTypePicker({ value, onChange }: AlertTypePickerProps): Reac
   const formatter = useFormatter();
   const { haptics } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < EQUAL_TILES_MIN_WINDOW_WIDTH;
+  const isNarrow = Math.min(width, MAX_COLUMN_WIDTH) / fontScale < EQUAL_TILES_MIN_WINDOW_WIDTH;
 
   function renderTile(type: AlertType): ReactNode {
     const TypeIcon = ALERT_TYPE_ICONS[type];
