@@ -1,19 +1,12 @@
 import { createRule, createUuid, HAMBURG, MUNICH, NOW } from '../support/factories';
-import { startAlertServer } from './support/alertServer';
-import { expect, test } from './support/app';
+import { expect } from './support/app';
+import { test } from './support/serverTest';
 
-/** The real server, on its own database per test. It and the app both see −3 °C tonight. */
-let server;
-
-test.beforeEach(async () => {
-  server = await startAlertServer();
-  await server.setScenario(NOW, { weather: 'frost' });
-});
-
-test.afterEach(() => server.stop());
-
-async function launchWithServer(app, options) {
-  await app.launch({ serverUrl: server.url, scenario: { weather: 'frost' }, ...options });
+/** The app and the server both see −3 °C tonight. */
+async function launchWithServer(app, server, options) {
+  const scenario = { weather: 'frost' };
+  await server.setScenario(NOW, scenario);
+  await app.launch({ serverUrl: server.url, scenario, ...options });
 }
 
 async function openPlace(page, name) {
@@ -27,18 +20,19 @@ async function addFrostRule(page, thresholdText) {
   await page.getByRole('button', { name: 'Save alert' }).tap();
 }
 
-async function waitForPushToken() {
+async function waitForPushToken(server) {
   await expect.poll(server.readDevices).toMatchObject([{ pushToken: expect.any(String) }]);
 }
 
 test('check 8: a frost rule sends one notification, and a second evaluation none', async ({
   app,
   page,
+  server,
 }) => {
-  await launchWithServer(app, { path: '/places' });
+  await launchWithServer(app, server, { path: '/places' });
   await openPlace(page, 'Munich');
   await addFrostRule(page, '-2');
-  await waitForPushToken();
+  await waitForPushToken(server);
 
   await server.evaluateRules();
   expect(server.getPushes()).toMatchObject([
@@ -48,10 +42,14 @@ test('check 8: a frost rule sends one notification, and a second evaluation none
   expect(server.getPushes()).toHaveLength(1);
 });
 
-test('check 9: a paused rule sends no notification until it is resumed', async ({ app, page }) => {
-  await launchWithServer(app, { path: `/place/${MUNICH.id}` });
+test('check 9: a paused rule sends no notification until it is resumed', async ({
+  app,
+  page,
+  server,
+}) => {
+  await launchWithServer(app, server, { path: `/place/${MUNICH.id}` });
   await addFrostRule(page, '-2');
-  await waitForPushToken();
+  await waitForPushToken(server);
   const ruleSwitch = page.getByRole('switch', { name: 'Frost at −2 °C or below' });
 
   await ruleSwitch.tap();
@@ -68,13 +66,14 @@ test('check 9: a paused rule sends no notification until it is resumed', async (
 test('check 11: a deleted place with two rules leaves Places and the server', async ({
   app,
   page,
+  server,
 }) => {
   const rules = [
     createRule(),
     createRule({ id: createUuid(102), type: 'heat', threshold: 30 }),
     createRule({ id: createUuid(103), placeId: HAMBURG.id }),
   ];
-  await launchWithServer(app, { path: '/places', places: [MUNICH, HAMBURG], rules });
+  await launchWithServer(app, server, { path: '/places', places: [MUNICH, HAMBURG], rules });
   await expect.poll(server.readRules).toHaveLength(3);
 
   await openPlace(page, 'Munich');
@@ -89,15 +88,16 @@ test('check 11: a deleted place with two rules leaves Places and the server', as
 test('a tapped notification opens its place with the trigger hour highlighted', async ({
   app,
   page,
+  server,
 }) => {
-  await launchWithServer(app, {
+  await launchWithServer(app, server, {
     path: '/places',
     places: [MUNICH, HAMBURG],
     selectedPlaceId: HAMBURG.id,
   });
   await openPlace(page, 'Munich');
   await addFrostRule(page, '−2');
-  await waitForPushToken();
+  await waitForPushToken(server);
   await server.evaluateRules();
 
   await page.evaluate(
@@ -110,8 +110,12 @@ test('a tapped notification opens its place with the trigger hour highlighted', 
   await expect(page.getByTestId('crosshair')).toBeVisible();
 });
 
-test('a rule saved offline is labelled until it reaches the server', async ({ app, page }) => {
-  await launchWithServer(app, { path: `/place/${MUNICH.id}`, isOnline: false });
+test('a rule saved offline is labelled until it reaches the server', async ({
+  app,
+  page,
+  server,
+}) => {
+  await launchWithServer(app, server, { path: `/place/${MUNICH.id}`, isOnline: false });
   await addFrostRule(page, '-2,5');
   const ruleRow = page.getByRole('button', { name: /^Frost at −2.5/ });
   await expect(ruleRow).toContainText('Not synced yet');
@@ -122,8 +126,8 @@ test('a rule saved offline is labelled until it reaches the server', async ({ ap
   expect(await server.readRules()).toMatchObject([{ threshold: -2.5 }]);
 });
 
-test('deleting the last rule removes the device from the server', async ({ app, page }) => {
-  await launchWithServer(app, { path: `/place/${MUNICH.id}`, rules: [createRule()] });
+test('deleting the last rule removes the device from the server', async ({ app, page, server }) => {
+  await launchWithServer(app, server, { path: `/place/${MUNICH.id}`, rules: [createRule()] });
   await expect.poll(server.readDevices).toHaveLength(1);
 
   await page.getByRole('button', { name: /^Frost at/ }).tap();

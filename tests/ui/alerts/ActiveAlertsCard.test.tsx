@@ -2,7 +2,7 @@ import { expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createRule } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressControl } from './interactions';
+import { pressButton } from '../../support/screenActions';
 
 function renderHome(options = {}) {
   return renderApp({ rules: [createRule()], notificationPermission: 'granted', ...options });
@@ -10,13 +10,13 @@ function renderHome(options = {}) {
 
 it('invites to add the first alert', async () => {
   const { getPathname } = await renderHome({ rules: [] });
-  await pressControl(/^Add an alert/);
+  await pressButton(/^Add an alert/);
   expect(getPathname()).toBe('/rule');
 });
 
 it('highlights the trigger hour of a pressed alert', async () => {
   await renderHome({ scenario: { weather: 'frost' } });
-  await pressControl('Down to −3 °C, Mon 03:00');
+  await pressButton('Down to −3 °C, Mon 03:00');
   expect(screen.getByTestId('readout')).toHaveTextContent(/^Mon 03:00/);
 });
 

@@ -1,9 +1,9 @@
-import { describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SYSTEM_SETTINGS_URL } from '../../../dev/services/fakeSystem';
 import { createRule, createUuid, MUNICH, MY_LOCATION, OSLO } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressControl } from './interactions';
+import { advanceTimers, pressButton, returnToApp } from '../../support/screenActions';
 
 const FROST_RULE = createRule();
 const HEAT_RULE = createRule({ id: createUuid(102), type: 'heat', threshold: 30 });
@@ -33,20 +33,15 @@ async function pauseFrostRule() {
 }
 
 async function typeName(text) {
-  await pressControl('Rename Munich');
+  await pressButton('Rename Munich');
   fireEvent.changeText(screen.getByLabelText('Name'), text);
-}
-
-async function returnToApp({ updateEnvironment }, changes = {}) {
-  await updateEnvironment({ isForeground: false });
-  await updateEnvironment({ ...changes, isForeground: true });
 }
 
 describe('name', () => {
   it('shows a new name literally', async () => {
     await renderDetail();
     await typeName(' <b>{{time}} & "Oma"</b> 🌧 ');
-    await pressControl('Save name');
+    await pressButton('Save name');
     expect(screen.getByRole('heading', { name: '<b>{{time}} & "Oma"</b> 🌧' })).toBeVisible();
   });
 
@@ -63,14 +58,14 @@ describe('name', () => {
   it('keeps the name when the edit is cancelled', async () => {
     await renderDetail();
     await typeName('Allotment');
-    await pressControl('Cancel');
+    await pressButton('Cancel');
     expect(screen.getByRole('heading', { name: 'Munich' })).toBeVisible();
   });
 
   it('asks before leaving with an unsaved name', async () => {
     await renderDetail();
     await typeName('Allotment');
-    await pressControl('Back');
+    await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 });
@@ -121,20 +116,20 @@ describe('notifications off', () => {
 
   it('leads to the system settings after a denial', async () => {
     const { services } = await renderDetail({ notificationPermission: 'denied' });
-    await pressControl('Turn on');
+    await pressButton('Turn on');
     expect(services.system.openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
   });
 
   it('prompts while the permission is undetermined', async () => {
     await renderDetail({ notificationPermission: 'undetermined' });
-    await pressControl('Turn on');
+    await pressButton('Turn on');
     expect(screen.queryAllByText('Notifications off')).toHaveLength(0);
   });
 
   it('labels only the rule whose Android channel is turned off', async () => {
     const app = await renderDetail({ rules: [FROST_RULE, HEAT_RULE] });
     app.services.notifications.blockedTypes.add('frost');
-    await returnToApp(app);
+    await returnToApp(app, {});
     expect(getRuleRow()).toHaveTextContent(/Notifications off/);
     expect(getRuleRow(/^Heat at/)).not.toHaveTextContent(/Notifications off/);
   });
@@ -142,7 +137,7 @@ describe('notifications off', () => {
   it('says so when the device has no push service', async () => {
     const app = await renderDetail();
     app.services.push.register = async () => null;
-    await returnToApp(app);
+    await returnToApp(app, {});
     expect(screen.getByText('This device cannot receive push messages.')).toBeVisible();
   });
 });
@@ -161,7 +156,7 @@ describe('not synced', () => {
     await updateEnvironment({ serverFault: 'hanging' });
     await pauseFrostRule();
     expect(getRuleRow()).not.toHaveTextContent(/Not synced yet/);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
     expect(getRuleRow()).toHaveTextContent(/Not synced yet/);
   });
 
@@ -175,7 +170,7 @@ describe('not synced', () => {
   it('removes the label after a successful retry', async () => {
     const { updateEnvironment } = await renderDetail({ serverFault: 'serverError' });
     await updateEnvironment({ serverFault: 'none' });
-    await pressControl('Retry');
+    await pressButton('Retry');
     expect(screen.queryAllByText('Not synced yet')).toHaveLength(0);
   });
 });
@@ -183,21 +178,21 @@ describe('not synced', () => {
 describe('deletion', () => {
   it('names the number of alerts in its question', async () => {
     await renderDetail({ rules: [FROST_RULE, HEAT_RULE] });
-    await pressControl('Delete place');
+    await pressButton('Delete place');
     expect(screen.getByText('Its 2 alerts are deleted too.')).toBeVisible();
   });
 
   it('keeps the place when the question is cancelled', async () => {
     const { runtime } = await renderDetail();
-    await pressControl('Delete place');
-    await pressControl('Cancel');
+    await pressButton('Delete place');
+    await pressButton('Cancel');
     expect(runtime.userData.getState().places).toEqual([MUNICH]);
   });
 
   it('deletes the place and its rules', async () => {
     const { runtime } = await renderDetail();
-    await pressControl('Delete place');
-    await pressControl('Delete');
+    await pressButton('Delete place');
+    await pressButton('Delete');
     expect(runtime.userData.getState()).toMatchObject({ places: [], rules: [] });
   });
 });
@@ -210,8 +205,8 @@ describe('My location', () => {
 
   it('is turned off with its rules kept', async () => {
     const { runtime } = await renderDetail(MY_LOCATION_OPTIONS);
-    await pressControl('Turn off My location');
-    await pressControl('Turn off');
+    await pressButton('Turn off My location');
+    await pressButton('Turn off');
     expect(runtime.userData.getState()).toMatchObject({
       settings: { myLocationEnabled: false },
       rules: MY_LOCATION_OPTIONS.rules,

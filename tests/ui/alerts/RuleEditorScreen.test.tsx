@@ -1,6 +1,6 @@
 import { describe, expect, it } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   createPush,
   createRule,
@@ -11,18 +11,22 @@ import {
   OSLO,
 } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { pressControl } from './interactions';
+import { pressButton } from '../../support/screenActions';
+
+function selectOption(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+}
 
 /** Opens the editor from the place's detail screen. */
 async function renderEditor(openerName, { place = MUNICH, ...options } = {}) {
   const app = await renderApp({ path: `/place/${place.id}`, places: [place], ...options });
-  await pressControl(openerName);
+  await pressButton(openerName);
   return { ...app, getRules: () => app.runtime.userData.getState().rules };
 }
 
 async function renderNewRule(typeName, options = {}) {
   const app = await renderEditor('Add alert', options);
-  await pressControl(typeName, 'radio');
+  selectOption(typeName);
   return app;
 }
 
@@ -47,15 +51,15 @@ describe('a new rule', () => {
     ['Heavy rain', { type: 'heavyRain', threshold: 10, leadMinutes: null }],
   ])('of type %s is saved with its defaults', async (typeName, expected) => {
     const { getRules } = await renderNewRule(typeName);
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(getRules()).toMatchObject([expected]);
   });
 
   it('is saved with the chosen lead time and delivery', async () => {
     const { getRules } = await renderNewRule('Rain soon');
-    await pressControl('45', 'radio');
-    await pressControl(/^Lock screen countdown/, 'radio');
-    await pressControl('Save alert');
+    selectOption('45');
+    selectOption(/^Lock screen countdown/);
+    await pressButton('Save alert');
     expect(getRules()).toMatchObject([{ leadMinutes: 45, delivery: 'liveActivity' }]);
   });
 
@@ -75,15 +79,15 @@ describe('a new rule', () => {
       createRule({ id: createUuid(110 + index) }),
     );
     await renderApp({ path: `/rule?placeId=${MUNICH.id}`, rules });
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(screen.getByText(/^A place can have up to 10 alerts/)).toBeOnTheScreen();
   });
 
   it('is saved once when the button is pressed again during the prompt', async () => {
     const { services, getRules } = await renderNewRule('Frost');
     services.notifications.requestPermission = () => new Promise(() => {});
-    await pressControl('Save alert');
-    await pressControl('Save alert');
+    await pressButton('Save alert');
+    await pressButton('Save alert');
     expect(getRules()).toHaveLength(1);
   });
 });
@@ -92,8 +96,8 @@ describe('threshold', () => {
   it('reopens as entered in the unit of the user', async () => {
     await renderNewRule('Frost', { settings: { units: IMPERIAL_UNITS } });
     typeThreshold('28');
-    await pressControl('Save alert');
-    await pressControl(/^Frost at 28/);
+    await pressButton('Save alert');
+    await pressButton(/^Frost at 28/);
     expect(getThresholdInput()).toHaveDisplayValue('28');
   });
 
@@ -107,14 +111,14 @@ describe('threshold', () => {
 
   it('steps below zero', async () => {
     await renderNewRule('Frost');
-    await pressControl('Decrease threshold');
+    await pressButton('Decrease threshold');
     expect(getThresholdInput()).toHaveDisplayValue('−1');
   });
 
   it('steps from an empty field to the default', async () => {
     await renderNewRule('Heat');
     typeThreshold('');
-    await pressControl('Increase threshold');
+    await pressButton('Increase threshold');
     expect(getThresholdInput()).toHaveDisplayValue('30');
   });
 
@@ -128,8 +132,8 @@ describe('threshold', () => {
   it('keeps its text while another type is tried', async () => {
     await renderNewRule('Wind');
     typeThreshold('75');
-    await pressControl('Heat', 'radio');
-    await pressControl('Wind', 'radio');
+    selectOption('Heat');
+    selectOption('Wind');
     expect(getThresholdInput()).toHaveDisplayValue('75');
   });
 });
@@ -148,7 +152,7 @@ describe('preview', () => {
     await renderNewRule(typeName, { scenario: { weather: 'snow' } });
     const chart = await screen.findByTestId('threshold-chart', { hidden: true });
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 326, height: 160 } } });
-    expect(screen.getByText(label, { hidden: true })).toBeOnTheScreen();
+    expect(within(chart).getByText(label, { hidden: true })).toBeOnTheScreen();
   });
 
   it('says when there is no weather data', async () => {
@@ -161,13 +165,13 @@ describe('permissions', () => {
   it('asks for notifications only when the rule is saved', async () => {
     const { environment } = (await renderNewRule('Frost')).services;
     expect(environment.getState().notificationPermission).toBe('undetermined');
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(environment.getState().notificationPermission).toBe('granted');
   });
 
   it('saves and labels the rule when notifications are declined', async () => {
     await renderNewRule('Frost', { acceptsPrompts: false });
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(screen.getByRole('button', { name: /^Frost at 0/ })).toHaveTextContent(
       /Notifications off$/,
     );
@@ -179,7 +183,7 @@ describe('permissions', () => {
       settings: { myLocationEnabled: true },
       locationPermission: { access: 'foreground', isApproximate: false, areServicesEnabled: true },
     });
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(screen.getByText('Take this alert with you')).toBeVisible();
   });
 });
@@ -188,7 +192,7 @@ describe('a saved rule', () => {
   it('keeps its id and pause when its threshold changes', async () => {
     const { getRules } = await renderSavedRule({ paused: true });
     typeThreshold(' -4,5 ');
-    await pressControl('Save alert');
+    await pressButton('Save alert');
     expect(getRules()).toMatchObject([{ id: createUuid(101), paused: true, threshold: -4.5 }]);
   });
 
@@ -199,8 +203,8 @@ describe('a saved rule', () => {
 
   it('is deleted after a confirmation', async () => {
     await renderSavedRule();
-    await pressControl('Delete alert');
-    await pressControl('Delete');
+    await pressButton('Delete alert');
+    await pressButton('Delete');
     expect(screen.getByText('No alerts yet')).toBeVisible();
   });
 });
@@ -208,25 +212,34 @@ describe('a saved rule', () => {
 describe('closing', () => {
   it('asks nothing without changes', async () => {
     const { getPathname } = await renderSavedRule();
-    await pressControl('Close');
+    await pressButton('Close');
     expect(getPathname()).toBe(`/place/${MUNICH.id}`);
   });
 
   it('keeps the typed text when the user keeps editing', async () => {
     await renderSavedRule();
     typeThreshold('-7');
-    await pressControl('Close');
-    await pressControl('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
     expect(getThresholdInput()).toHaveDisplayValue('-7');
   });
 
   it('returns to the unchanged rule when the user discards', async () => {
     await renderSavedRule();
     typeThreshold('-7');
-    await pressControl('Close');
-    await pressControl('Discard');
+    await pressButton('Close');
+    await pressButton('Discard');
     expect(screen.getByText('Frost at −2 °C or below')).toBeVisible();
   });
+
+  if (Platform.OS === 'android') {
+    it('asks before the system back button discards typed text', async () => {
+      await renderSavedRule();
+      typeThreshold('-7');
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(screen.getByText('Discard your changes?')).toBeVisible();
+    });
+  }
 });
 
 describe('a notification tap during an edit', () => {
@@ -239,13 +252,13 @@ describe('a notification tap during an edit', () => {
 
   it('stays in the editor when the user keeps editing', async () => {
     await tapPushWhileEditing();
-    await pressControl('Keep editing');
+    await pressButton('Keep editing');
     expect(getThresholdInput()).toHaveDisplayValue('-7');
   });
 
   it('opens the forecast when the user discards', async () => {
     const { getPathname } = await tapPushWhileEditing();
-    await pressControl('Discard');
+    await pressButton('Discard');
     expect(getPathname()).toBe('/');
   });
 });
