@@ -9,6 +9,7 @@ import { createFileFrameStore } from '../platform/map/fileFrameStore';
 import { exposeFakes, getTestEnvironment } from './automation';
 import { createBlobFrameStore } from './map/blobFrameStore';
 import { DevPanel } from './panel/DevPanel';
+import { persistPermissions } from './panel/persistPermissions';
 import { createFakeServices } from './services/createFakeServices';
 import { createEnvironment } from './services/environment';
 import './preview.css';
@@ -26,6 +27,8 @@ const environment = createEnvironment(
     scenario: { weather: 'rainSoon' },
   },
 );
+if (isBrowser && !testEnvironment) persistPermissions(environment, localStorage);
+
 const services = {
   ...createFakeServices(environment),
   logger: console,
