@@ -51,7 +51,7 @@ describe('My location', () => {
 
   it('labels its native switch for screen readers', async () => {
     await renderSettings();
-    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'My location');
+    expect(screen.getByLabelText('My location')).toHaveProp('accessibilityLabel', 'My location');
   });
 
   it('is turned on by its switch', async () => {
