@@ -11,7 +11,7 @@ import { getHttpClientOptions } from '../providers';
 import type { PushAccessStore } from '../push/pushAccess';
 import { createPersistedStore } from '../storage/persistedStore';
 import { showToast } from '../toast';
-import { createSerialTask } from './serialTask';
+import { createSerialTask } from '../serialTask';
 import { updateServer } from './updateServer';
 
 /** A faster sync is not announced, so that "Not synced yet" does not flash on every edit. */

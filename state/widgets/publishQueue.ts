@@ -2,6 +2,7 @@ import { SECOND_MS } from '../../core/time/duration';
 import { appendPlace, createEmptySnapshot } from '../../core/widgets/buildSnapshot';
 import type { WidgetSnapshot } from '../../core/widgets/snapshot';
 import type { BaseRuntime } from '../baseRuntime';
+import { createSerialTask } from '../serialTask';
 import { selectRulesOfPlace, selectVisiblePlaces, type UserData } from '../userData/userData';
 import { getCachedPlaceWeather } from '../weather/placeWeather';
 import { waitInForeground } from './waitInForeground';
@@ -46,20 +47,12 @@ async function publishState(runtime: BaseRuntime): Promise<void> {
 
 /** Publishes one snapshot at a time, so that an older one cannot replace a newer one. */
 export function createPublishQueue(runtime: BaseRuntime): PublishQueue {
-  let lastPublish = runtime.ready;
-  let isQueued = false;
   let isScheduled = false;
 
-  function publishNow(): Promise<void> {
-    if (isQueued) return lastPublish;
-    isQueued = true;
-    lastPublish = lastPublish.then(() => {
-      isQueued = false;
-      isScheduled = false;
-      return publishState(runtime);
-    });
-    return lastPublish;
-  }
+  const publishNow = createSerialTask(() => {
+    isScheduled = false;
+    return publishState(runtime);
+  });
 
   async function publishAfterDelay(): Promise<void> {
     if (isScheduled) return;
