@@ -88,7 +88,7 @@ function getNextHourForecastMm(forecast: Forecast | null, now: Timestamp): numbe
   return roundToDecimals(sum(amounts), 1);
 }
 
-export function getForecastOutlook(forecast: Forecast | null, now: Timestamp): RainOutlook | null {
+function getForecastOutlook(forecast: Forecast | null, now: Timestamp): RainOutlook | null {
   const forecastMm = getNextHourForecastMm(forecast, now);
   return forecastMm === null ? null : { kind: 'forecast', forecastMm };
 }
