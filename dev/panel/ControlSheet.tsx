@@ -53,6 +53,7 @@ export function ControlSheet({ environment, serverLink, onClose }: ControlSheetP
         <IconButton icon={XIcon} label="Close dev panel" color="surfaceMuted" onPress={onClose} />
       </View>
       <SegmentedControl
+        isFullWidth
         label="Dev panel page"
         segments={PAGE_SEGMENTS}
         value={page}

@@ -22,6 +22,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;
+  /** The segments share the parent's width instead of taking only what they need. */
+  isFullWidth?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -29,6 +31,7 @@ export function SegmentedControl<Value extends string | number>({
   label,
   segments,
   value,
+  isFullWidth,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const palette = usePalette();
@@ -43,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
         role="radio"
         aria-label={segment.label}
         aria-checked={isSelected}
-        style={styles.touchTarget}
+        style={[styles.touchTarget, isFullWidth && styles.growing]}
         onPress={() => {
           haptics.playSelection();
           onChange(segment.value);
@@ -91,11 +94,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   touchTarget: {
-    flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
+  // Unlike a browser, Yoga widens a row to all available space as soon as a child can grow.
+  growing: { flexGrow: 1 },
   segment: {
     height: SEGMENT_HEIGHT,
     alignItems: 'center',

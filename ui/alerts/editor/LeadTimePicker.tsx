@@ -19,7 +19,13 @@ export function LeadTimePicker({ leadMinutes, onChange }: LeadTimePickerProps): 
   return (
     <View style={styles.picker}>
       <SectionLabel>{label}</SectionLabel>
-      <SegmentedControl label={label} segments={segments} value={leadMinutes} onChange={onChange} />
+      <SegmentedControl
+        isFullWidth
+        label={label}
+        segments={segments}
+        value={leadMinutes}
+        onChange={onChange}
+      />
     </View>
   );
 }
