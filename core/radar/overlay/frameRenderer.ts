@@ -15,7 +15,7 @@ export interface CroppedFrame extends RadarFrame {
 /** Resolves to a PNG in Web Mercator. Rejects with a `RequestError` for a damaged frame. */
 export type FrameRenderer = (frame: CroppedFrame) => Promise<Uint8Array<ArrayBuffer>>;
 
-/** The renderer yields to the event loop before each stage, so that touches are not blocked. */
+/** The renderer splits each frame into two similar tasks, so that touches are not blocked. */
 export function createFrameRenderer(area: OverlayArea, colors: readonly string[]): FrameRenderer {
   const tablesByCrop = new Map<GridCrop, SampleTable>();
   const drawCells = area.isInterpolated ? drawInterpolatedCells : drawNearestCells;
@@ -32,7 +32,6 @@ export function createFrameRenderer(area: OverlayArea, colors: readonly string[]
     await waitForTimeout(0);
     const image = createIndexedImage(area.width, area.height);
     drawCells(image.pixels, cells, getSampleTable(crop));
-    await waitForTimeout(0);
     return encodePng(image, colors);
   };
 }
