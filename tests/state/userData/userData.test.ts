@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { USER_DATA_KEY } from '../../../state/userData/userData';
 import { NOW } from '../../support/factories';
