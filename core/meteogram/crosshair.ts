@@ -2,7 +2,7 @@ import { getHourEnd, type ForecastHour } from '../forecast/forecast';
 import { formatPeriod } from '../forecast/hourReading';
 import { clamp } from '../math';
 import { getVisibleSpan, type ChartContext, type HorizontalSpan } from './chartContext';
-import { estimateTextWidth } from './labels';
+import { estimateTextWidth, findLabelBoundsNear, type LabelBounds } from './labels';
 import type { MeteogramGeometry } from './meteogram';
 
 const BADGE_PADDING = 7;
@@ -15,6 +15,10 @@ export interface CrosshairGeometry {
   windY: number;
   /** Names the period on the time axis. */
   badge: HorizontalSpan & { text: string };
+  /** The temperature labels that interrupt the line. */
+  labelsOnLine: LabelBounds[];
+  /** The hour labels that the badge replaces. */
+  labelsUnderBadge: LabelBounds[];
 }
 
 /** The visible period whose start is nearest to `x`. */
@@ -26,17 +30,20 @@ export function findNearestHour({ visibleHours, toX }: ChartContext, x: number):
 }
 
 export function createCrosshair(
-  { context, temperature, wind }: MeteogramGeometry,
+  { context, temperature, wind, timeAxis }: MeteogramGeometry,
   hour: ForecastHour,
 ): CrosshairGeometry {
   const period = getVisibleSpan(context, { start: hour.time, end: getHourEnd(hour) });
   const text = formatPeriod(hour, context.place.timeZone, context.formatter);
   const width = estimateTextWidth(text, context.axisFontSize) + 2 * BADGE_PADDING;
+  const x = clamp(period.x - width / 2, 0, context.width - width);
   return {
     period,
     temperatureY: temperature.getCurveY(period.x),
     isFreezing: hour.tempC < 0,
     windY: wind.getCurveY(period.x),
-    badge: { text, width, x: clamp(period.x - width / 2, 0, context.width - width) },
+    badge: { text, x, width },
+    labelsOnLine: findLabelBoundsNear(temperature.labels, period.x, period.x),
+    labelsUnderBadge: findLabelBoundsNear(timeAxis.hourLabels, x, x + width),
   };
 }

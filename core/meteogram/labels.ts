@@ -22,6 +22,13 @@ export interface ChartLabel {
   isBold?: boolean;
 }
 
+export interface LabelBounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 function getCharacterWidth(character: string): number {
@@ -34,15 +41,21 @@ export function estimateTextWidth(text: string, fontSize: number): number {
   return sum([...text].map(getCharacterWidth)) * fontSize;
 }
 
-export function getLabelBounds({ text, x, centerY, anchor, fontSize }: ChartLabel): {
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
-} {
+export function getLabelBounds({ text, x, centerY, anchor, fontSize }: ChartLabel): LabelBounds {
   const width = estimateTextWidth(text, fontSize);
   const left = x - width * ANCHOR_FRACTIONS[anchor];
   return { left, right: left + width, top: centerY - fontSize / 2, bottom: centerY + fontSize / 2 };
+}
+
+/** The bounds of the `labels` that overlap or nearly touch the strip from `left` to `right`. */
+export function findLabelBoundsNear(
+  labels: readonly ChartLabel[],
+  left: number,
+  right: number,
+): LabelBounds[] {
+  return labels
+    .map(getLabelBounds)
+    .filter((bounds) => Math.max(bounds.left - right, left - bounds.right) < MIN_LABEL_GAP);
 }
 
 function areOverlapping(firstLabel: ChartLabel, secondLabel: ChartLabel): boolean {

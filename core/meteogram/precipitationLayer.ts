@@ -1,10 +1,11 @@
 import { getHourEnd, getPrecipitationRate, type ForecastHour } from '../forecast/forecast';
-import { UNIT_DEFINITIONS } from '../units/units';
+import { roundToDecimals } from '../math';
+import { convertFromSi, UNIT_DEFINITIONS } from '../units/units';
 import { getVisibleSpan, type ChartContext } from './chartContext';
 import type { ValueScale } from './curves';
 import type { ChartLabel } from './labels';
 import { createLaneAbove } from './lanes';
-import { createThresholdLabel, createValueAxis, selectThresholds } from './valueAxis';
+import { createThresholdLabel, createValueAxis, formatTick, selectThresholds } from './valueAxis';
 
 /** The part of the temperature lane that the highest bar can reach. */
 const LANE_FRACTION = 0.5;
@@ -38,6 +39,7 @@ function createBar(context: ChartContext, hour: ForecastHour, toY: ValueScale): 
 
 export function createPrecipitationLayer(context: ChartContext): PrecipitationLayer {
   const { formatter, lanes, visibleHours } = context;
+  const unit = UNIT_DEFINITIONS[formatter.units.precipUnit];
   const maxRate = Math.max(...visibleHours.map(getPrecipitationRate));
   const thresholds = selectThresholds(context, 'heavyRain').filter(
     (rate) => rate <= maxRate * MAX_THRESHOLD_RATIO,
@@ -45,10 +47,7 @@ export function createPrecipitationLayer(context: ChartContext): PrecipitationLa
   const { toY, ticks } = createValueAxis(context, {
     lane: createLaneAbove(lanes.temperature.bottom, lanes.temperature.height * LANE_FRACTION),
     maxValue: Math.max(MIN_FULL_SCALE_MM_PER_HOUR, maxRate, ...thresholds),
-    unit: {
-      ...UNIT_DEFINITIONS[formatter.units.precipUnit],
-      symbol: formatter.formatPrecipitationRate(0).unit,
-    },
+    unit: { ...unit, symbol: formatter.formatPrecipitationRate(0).unit },
     color: 'primary',
   });
   return {
@@ -58,7 +57,7 @@ export function createPrecipitationLayer(context: ChartContext): PrecipitationLa
     // Without bars, a number beside the curve would be read as a temperature.
     ticks: maxRate > 0 ? ticks : ticks.slice(0, 1),
     thresholds: thresholds.map((rate) => {
-      const text = formatter.formatPrecipitationRate(rate).value;
+      const text = formatTick(context, roundToDecimals(convertFromSi(rate, unit), unit.decimals));
       return createThresholdLabel(context, { text, centerY: toY(rate), color: 'primary' });
     }),
   };

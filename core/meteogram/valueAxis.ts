@@ -27,7 +27,7 @@ export interface ValueAxis {
 }
 
 /** With only the decimals that `value` needs: "2", "0.1", "0.05". */
-function formatTick({ formatter }: ChartContext, value: number): string {
+export function formatTick({ formatter }: ChartContext, value: number): string {
   const [, fraction = ''] = String(value).split('.');
   return formatter.formatNumber(value, fraction.length);
 }

@@ -27,4 +27,24 @@ describe('createCrosshair', () => {
   it('keeps its badge inside the chart', () => {
     expect(createCrosshair(geometry, firstHour).badge).toMatchObject({ text: '14:00', x: 0 });
   });
+
+  it('hides both hour labels that its badge partly covers', () => {
+    const twoDays = createTestMeteogram(createEntries(48));
+    // 03:00 lies between the labels "00" and "06".
+    const hour = twoDays.context.hours[13];
+
+    expect(createCrosshair(twoDays, hour).labelsUnderBadge).toHaveLength(2);
+  });
+
+  it.each([
+    [15, 1],
+    [20, 0],
+  ])('at hour %d has %d gaps for the label of a low at hour 15', (hourIndex, expectedCount) => {
+    const frost = createTestMeteogram(
+      createEntries(48, (index) => ({ tempC: Math.abs(index - 15) - 3 })),
+    );
+    const hour = frost.context.hours[hourIndex];
+
+    expect(createCrosshair(frost, hour).labelsOnLine).toHaveLength(expectedCount);
+  });
 });

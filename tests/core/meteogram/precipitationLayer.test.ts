@@ -47,11 +47,18 @@ describe('the precipitation layer', () => {
   });
 
   it.each([
-    [6, ['10.0']],
+    [6, ['10']],
     [4, []],
   ])('at %d mm/h shows a 10 mm/h threshold as %o', (precipMm, expected) => {
     const rules = [createRule({ type: 'heavyRain', threshold: 10 })];
 
     expect(getTexts(createLayer([{ precipMm }], { rules }).thresholds)).toEqual(expected);
+  });
+
+  it('rounds a threshold in in/h', () => {
+    const rules = [createRule({ type: 'heavyRain', threshold: 10 })];
+    const { thresholds } = createLayer([{ precipMm: 6 }], { rules, units: IMPERIAL_UNITS });
+
+    expect(getTexts(thresholds)).toEqual(['0.39']);
   });
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ForecastHour } from '../../../core/forecast/forecast';
 import type { ChartContext } from '../../../core/meteogram/chartContext';
 import { createCrosshair, type CrosshairGeometry } from '../../../core/meteogram/crosshair';
+import type { LabelBounds } from '../../../core/meteogram/labels';
 import type { MeteogramGeometry } from '../../../core/meteogram/meteogram';
 import { RADIUS, usePalette } from '../../../theme';
 import { Text } from '../../components/Text';
@@ -10,6 +11,7 @@ import { Text } from '../../components/Text';
 const LINE_WIDTH = 1.5;
 const MARKER_SIZE = 12;
 const BADGE_HEIGHT = 18;
+const MASK_PADDING = 3;
 
 function Marker({ x, y, color }: { x: number; y: number; color: string }): ReactNode {
   const palette = usePalette();
@@ -23,6 +25,21 @@ function Marker({ x, y, color }: { x: number; y: number; color: string }): React
   );
 }
 
+/** Covers whatever is drawn earlier in `areas` with the card's colour. */
+function Masks({ areas }: { areas: readonly LabelBounds[] }): ReactNode {
+  const backgroundColor = usePalette().surface;
+  return areas.map(({ left, right, top, bottom }, index) => (
+    <View
+      key={index}
+      style={[
+        styles.mask,
+        { left, width: right - left, backgroundColor },
+        { top: top - MASK_PADDING, height: bottom - top + 2 * MASK_PADDING },
+      ]}
+    />
+  ));
+}
+
 interface CrosshairPartProps {
   context: ChartContext;
   crosshair: CrosshairGeometry;
@@ -30,7 +47,7 @@ interface CrosshairPartProps {
 
 function CrosshairLine({
   context: { lanes },
-  crosshair: { period },
+  crosshair: { period, labelsOnLine },
 }: CrosshairPartProps): ReactNode {
   const palette = usePalette();
   const column = {
@@ -41,15 +58,16 @@ function CrosshairLine({
   const periodSize = { width: period.width, height: lanes.wind.bottom - column.top };
   return (
     <>
-      <View style={[styles.period, column, periodSize]} />
       <View testID="crosshair" style={[styles.line, column]} />
+      <Masks areas={labelsOnLine} />
+      <View style={[styles.period, column, periodSize]} />
     </>
   );
 }
 
 function CrosshairMarkers({ context, crosshair }: CrosshairPartProps): ReactNode {
   const palette = usePalette();
-  const { period, temperatureY, isFreezing, windY, badge } = crosshair;
+  const { period, temperatureY, isFreezing, windY, badge, labelsUnderBadge } = crosshair;
   return (
     <>
       <Marker
@@ -58,6 +76,7 @@ function CrosshairMarkers({ context, crosshair }: CrosshairPartProps): ReactNode
         color={isFreezing ? palette.temperatureLow : palette.temperatureLine}
       />
       <Marker x={period.x} y={windY} color={palette.textPrimary} />
+      <Masks areas={labelsUnderBadge} />
       <View
         style={[
           styles.badge,
@@ -80,7 +99,7 @@ function CrosshairMarkers({ context, crosshair }: CrosshairPartProps): ReactNode
 interface CrosshairProps {
   geometry: MeteogramGeometry;
   hour: ForecastHour | undefined;
-  /** The chart. The line passes behind it, so that it strikes through no label. */
+  /** The chart, which is drawn above the line and below the markers. */
   children: ReactNode;
 }
 
@@ -96,6 +115,7 @@ export function Crosshair({ geometry, hour, children }: CrosshairProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  mask: { position: 'absolute' },
   period: { position: 'absolute', opacity: 0.09 },
   line: {
     position: 'absolute',
