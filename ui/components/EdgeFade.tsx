@@ -1,5 +1,5 @@
 import { memo, useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../../theme';
 
@@ -11,11 +11,12 @@ interface EdgeFadeProps {
 /** Fades content into the background, so that the status bar or the tab bar stands clear of it. */
 export const EdgeFade = memo(function EdgeFade({ edge, height }: EdgeFadeProps): ReactNode {
   const { background } = usePalette();
+  const { width } = useWindowDimensions();
   const gradientId = useId();
   const edgeY = edge === 'top' ? 0 : 1;
   return (
     <View style={[styles.fade, styles[edge], { height }]}>
-      <Svg width="100%" height="100%">
+      <Svg width={width} height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={edgeY} y2={1 - edgeY}>
             <Stop offset={0} stopColor={background} stopOpacity={1} />
@@ -23,7 +24,7 @@ export const EdgeFade = memo(function EdgeFade({ edge, height }: EdgeFadeProps):
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={width} height={height} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -67,7 +67,7 @@ function Bar({ range, trackRange, markerC }: TemperatureRangeBarProps): ReactNod
 /** The low, a bar, and the high. Takes the remaining width of its row. */
 export function TemperatureRangeBar(props: TemperatureRangeBarProps): ReactNode {
   const { formatDegrees } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const labelStyle = [styles.label, { minWidth: LABEL_WIDTH * Math.min(fontScale, 2) }];
   return (
     <View style={styles.row}>
@@ -75,7 +75,8 @@ export function TemperatureRangeBar(props: TemperatureRangeBarProps): ReactNode 
         {formatDegrees(props.range.lowC)}
       </Text>
       <View style={styles.bar}>
-        <Bar {...props} />
+        {/* On a phone, SVG shapes keep the size that their percentages first resolved to. */}
+        <Bar key={`${width} ${fontScale}`} {...props} />
       </View>
       <Text weight="semibold" color="temperatureHigh" isTabular style={labelStyle}>
         {formatDegrees(props.range.highC)}

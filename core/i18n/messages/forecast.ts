@@ -11,7 +11,12 @@ export const forecastMessages = defineMessages({
     estimatedValue: '{{value}} (estimated)',
     range: { label: 'Range', '12h': '12\u00a0h', '48h': '48\u00a0h', '7d': '7\u00a0d' },
     view: { label: 'View', chart: 'Chart', list: 'List' },
-    chart: { label: 'Forecast chart', estimatedGusts: '~ estimated gusts' },
+    chart: {
+      label: 'Forecast chart',
+      estimatedGusts: '~ estimated gusts',
+      earlier: 'Earlier',
+      later: 'Later',
+    },
     readout: {
       title: 'Readings',
       periodTotal: '{{type}} {{hours}}\u00a0h',
@@ -58,7 +63,12 @@ export const forecastMessages = defineMessages({
     estimatedValue: '{{value}} (geschätzt)',
     range: { label: 'Zeitraum', '12h': '12\u00a0h', '48h': '48\u00a0h', '7d': '7\u00a0T' },
     view: { label: 'Ansicht', chart: 'Diagramm', list: 'Liste' },
-    chart: { label: 'Wetterdiagramm', estimatedGusts: '~ Böen geschätzt' },
+    chart: {
+      label: 'Wetterdiagramm',
+      estimatedGusts: '~ Böen geschätzt',
+      earlier: 'Früher',
+      later: 'Später',
+    },
     readout: {
       title: 'Werte',
       periodTotal: '{{type}} {{hours}}\u00a0h',

@@ -6,8 +6,6 @@ import type { MeteogramGeometry } from '../../../core/meteogram/meteogram';
 import { useHourSelectionStore, useSelectedHour } from '../../../state/forecast/hourSelection';
 import { Crosshair } from './Crosshair';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 interface ChartSelectionProps {
   overview: ForecastOverview;
   geometry: MeteogramGeometry;
@@ -34,7 +32,11 @@ export function ChartSelection({ overview, geometry, children }: ChartSelectionP
       accessibilityRole="adjustable"
       aria-label={formatter.t('forecast.chart.label')}
       aria-valuetext={describeHour(hour, overview.place.timeZone, formatter)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      // VoiceOver reads out the untranslated name of an action that has no label.
+      accessibilityActions={[
+        { name: 'increment', label: formatter.t('forecast.chart.later') },
+        { name: 'decrement', label: formatter.t('forecast.chart.earlier') },
+      ]}
       onAccessibilityAction={selectAdjacentHour}
       style={StyleSheet.absoluteFill}
     >

@@ -37,17 +37,17 @@ export const ReadoutCell = memo(function ReadoutCell({
   const { density, fontScale } = useHomeLayout();
   const isCompact = density === 'compact';
   const scale = Math.min(fontScale, MAX_FONT_SCALE) * (isCompact ? COMPACT_SCALE : 1);
+  const captionStyle = isCompact && styles.compactCaption;
   const captionProps = {
     variant: 'caption',
     color: isLabelBold ? 'textPrimary' : 'textSecondary',
     weight: isLabelBold ? 'bold' : 'regular',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
-    style: isCompact && styles.compactCaption,
   } as const;
   return (
     <View style={[styles.cell, !isLast && styles.growing, { width: width * scale }]}>
       <View accessible aria-label={spokenValue && `${label} ${spokenValue}`}>
-        <Text {...captionProps} numberOfLines={1}>
+        <Text {...captionProps} numberOfLines={1} style={captionStyle}>
           {label}
         </Text>
         <Text
@@ -55,10 +55,14 @@ export const ReadoutCell = memo(function ReadoutCell({
           color={color}
           adjustsFontSizeToFit
           numberOfLines={1}
-          style={isCompact && styles.compactValue}
+          style={[styles.valueLine, isCompact && styles.compactValue]}
         >
           {value}
-          {unit !== undefined && <Text {...captionProps}>{NO_BREAK_SPACE + unit}</Text>}
+          {unit !== undefined && (
+            <Text {...captionProps} style={[styles.valueLine, captionStyle]}>
+              {NO_BREAK_SPACE + unit}
+            </Text>
+          )}
         </Text>
       </View>
       {children}
@@ -69,6 +73,9 @@ export const ReadoutCell = memo(function ReadoutCell({
 const styles = StyleSheet.create({
   cell: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   growing: { flexGrow: 1 },
+  // With a fixed line height, iOS can shrink a fitted text to 4 pt after a rounding error, and
+  // Android gives the whole line the height of the nested unit.
+  valueLine: { lineHeight: undefined },
   compactCaption: { fontSize: TEXT_VARIANTS.caption.fontSize * COMPACT_SCALE },
   compactValue: { fontSize: TEXT_VARIANTS.reading.fontSize * COMPACT_SCALE },
 });
