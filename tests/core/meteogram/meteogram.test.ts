@@ -1,27 +1,53 @@
 import * as fc from 'fast-check';
+import { inspect } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { getLabelBounds, removeOverlappingLabels } from '../../../core/meteogram/labels';
 import { CHART_RANGES } from '../../../core/settings/settings';
 import { HOUR_MS } from '../../../core/time/duration';
 import {
+  createPlace,
   createRule,
   GERMAN_LOCALE,
   IMPERIAL_UNITS,
   METRIC_UNITS,
+  MUNICH,
   NOW,
   US_LOCALE,
 } from '../../support/factories';
 import { createEntries, createTestMeteogram, parsePathPoints } from '../../support/meteogram';
 
-const entryArbitrary = fc.record({
-  durationHours: fc.constantFrom(1, 6),
-  tempC: fc.integer({ min: -40, max: 45 }),
-  precipMm: fc.nat(60),
-  windMs: fc.nat(40),
-  cloudPct: fc.nat(100),
-});
+const PLACES = [
+  MUNICH,
+  createPlace({ lat: 78.223, lon: 15.647, timeZone: 'Arctic/Longyearbyen' }),
+  createPlace({ lat: 27.702, lon: 85.321, timeZone: 'Asia/Kathmandu' }),
+  createPlace({ lat: -31.555, lon: 159.082, timeZone: 'Australia/Lord_Howe' }),
+  createPlace({ lat: 1.872, lon: -157.428, timeZone: 'Pacific/Kiritimati' }),
+  createPlace({ lat: -90, lon: 0, timeZone: 'Antarctica/McMurdo' }),
+];
+
+/** Covers every value that the provider's schema accepts. */
+const entryArbitrary = fc
+  .record({
+    durationHours: fc.constantFrom(1, 6),
+    temperaturesC: fc.array(fc.integer({ min: -100, max: 70 }), { minLength: 1, maxLength: 3 }),
+    precipMm: fc.nat(2000),
+    windMs: fc.nat(150),
+    gustMs: fc.nat(150),
+    isGustEstimated: fc.boolean(),
+    cloudPct: fc.nat(100),
+  })
+  .map(({ temperaturesC, ...entry }) => {
+    const periodC = temperaturesC.slice(0, entry.durationHours);
+    return {
+      ...entry,
+      tempC: periodC[0],
+      minTempC: Math.min(...periodC),
+      maxTempC: Math.max(...periodC),
+    };
+  });
 
 const optionsArbitrary = fc.record({
+  place: fc.constantFrom(...PLACES),
   range: fc.constantFrom(...CHART_RANGES),
   now: fc.nat(365 * 24).map((hourCount) => NOW + hourCount * HOUR_MS),
   width: fc.integer({ min: 264, max: 1300 }),
@@ -80,16 +106,11 @@ describe('createMeteogram', () => {
 });
 
 describe('for any forecast, size, language and units', () => {
-  it('all paths have finite coordinates', () => {
-    assertForAnyMeteogram(({ temperature, wind, cloudBandPath }) => {
-      const paths = [
-        temperature.linePath,
-        temperature.areaPath,
-        wind.linePath,
-        wind.gustBandPath,
-        cloudBandPath,
-      ];
-      expect(paths.join()).not.toMatch(/NaN|Infinity/);
+  // Android's path parser throws on "NaN", which ends the app.
+  it('all coordinates are finite', () => {
+    assertForAnyMeteogram(({ context, ...layers }) => {
+      const text = inspect(layers, { depth: null, maxArrayLength: null, maxStringLength: null });
+      expect(text).not.toMatch(/NaN|Infinity/);
     });
   });
 

@@ -12,7 +12,7 @@ import {
   pullToRefresh,
   renderHome,
 } from '../../support/renderHome';
-import { advanceTimers, pressButton } from '../../support/screenActions';
+import { advanceTimers, pressButton, returnToApp } from '../../support/screenActions';
 
 const FAILURE_TOAST = 'The forecast could not be updated';
 const FAILING_PROVIDER = { scenario: { forecastFault: 'serverError' } };
@@ -119,6 +119,22 @@ describe('with a cache', () => {
     await updateEnvironment({ isOnline: true });
     await flushResponses();
     expect(screen.queryByText(FAILURE_TOAST)).toBeNull();
+  });
+});
+
+describe('after a night in the background', () => {
+  const NEXT_MORNING = { clockOffsetMs: 17 * HOUR_MS };
+
+  it('shows the cached morning before any network response', async () => {
+    const app = await renderHome();
+    await returnToApp(app, { ...NEXT_MORNING, scenario: { forecastFault: 'hanging' } });
+    expect(getChart()).toHaveAccessibilityValue({ text: /^Monday 07:00/ });
+  });
+
+  it('loads a new forecast', async () => {
+    await returnToApp(await renderHome(), NEXT_MORNING);
+    await flushResponses();
+    expect(screen.getByText('Updated just now')).toBeOnTheScreen();
   });
 });
 
