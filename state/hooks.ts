@@ -8,7 +8,7 @@ import type { Unsubscribe } from '../core/services/system';
 import type { Settings } from '../core/settings/settings';
 import type { Timestamp } from '../core/time/duration';
 import { useRuntime } from './RuntimeProvider';
-import { ScreenFocusContext } from './screenFocus';
+import { ScreenFocusContext, ScreenFormatterContext } from './screenFocus';
 import type { Session } from './session';
 import {
   selectCurrentPlace,
@@ -27,7 +27,8 @@ export function useUserData<Selection>(selector: (userData: UserData) => Selecti
 }
 
 export function useFormatter(): Formatter {
-  return useSession((session) => session.formatter);
+  const screenFormatter = useContext(ScreenFormatterContext);
+  return useSession((session) => screenFormatter ?? session.formatter);
 }
 
 function skipSubscription(): Unsubscribe {

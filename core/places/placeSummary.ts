@@ -11,7 +11,7 @@ import type { Place } from './place';
 
 const UPCOMING_HOUR_OFFSETS = [3, 6, 9, 12];
 
-export interface UpcomingHour {
+interface UpcomingHour {
   time: string;
   symbolCode: string;
   temperature: string;

@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenFocusContext } from '../../state/screenFocus';
 import { CARD_GAP, MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { EdgeFade } from './EdgeFade';
+import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 
@@ -27,7 +26,6 @@ export function TabScreen({
 }: TabScreenProps): ReactNode {
   const { contentInsets, isLandscape } = useLayout();
   const statusBarHeight = useSafeAreaInsets().top;
-  const isFocused = useIsFocused();
   return (
     <View style={[styles.screen, { paddingTop: statusBarHeight }]}>
       <ScrollView
@@ -52,7 +50,7 @@ export function TabScreen({
               {action}
             </View>
           )}
-          <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>
+          <ScreenFocusProvider>{children}</ScreenFocusProvider>
         </View>
       </ScrollView>
       {!isLandscape && <EdgeFade edge="bottom" height={contentInsets.bottom - CARD_GAP} />}

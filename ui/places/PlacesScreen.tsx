@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_PLACE_COUNT, type Place } from '../../core/places/place';
 import { useFormatter, usePlaces, useUserData } from '../../state/hooks';
@@ -9,6 +9,7 @@ import { checkPlaceLimit, selectIsPlaceLimitReached } from '../../state/userData
 import { CARD_GAP } from '../../theme';
 import { openPlaceDetail } from '../alerts/alertRoutes';
 import { IconButton } from '../components/IconButton';
+import { ScreenFocusProvider } from '../components/ScreenFocusProvider';
 import { TabScreen } from '../components/TabScreen';
 import { Text } from '../components/Text';
 import { useMeasuredSize } from '../components/useMeasuredSize';
@@ -16,6 +17,9 @@ import { LocationHint } from '../location/LocationHint';
 import { PlaceRow } from './list/PlaceRow';
 import { usePlaceReorder } from './list/usePlaceReorder';
 import { NoPlacesScreen } from './NoPlacesScreen';
+
+/** Enough to fill a phone's screen. */
+const INITIAL_ROW_COUNT = 7;
 
 function AddPlaceButton(): ReactNode {
   const runtime = useRuntime();
@@ -50,6 +54,9 @@ function PlaceListScreen({ places }: { places: readonly Place[] }): ReactNode {
   const reorder = usePlaceReorder(places);
   const { width, onLayout } = useMeasuredSize();
   const [openPlaceId, setOpenPlaceId] = useState<string | null>(null);
+  // The first rows appear at once; the rest follows in a background render.
+  const hasAllRows = useDeferredValue(true, places.length <= INITIAL_ROW_COUNT);
+  const renderedPlaces = hasAllRows ? places : places.slice(0, INITIAL_ROW_COUNT);
 
   /** While a row is swiped open, a press anywhere in the list only closes it. */
   function handleRowPress(place: Place): void {
@@ -72,7 +79,7 @@ function PlaceListScreen({ places }: { places: readonly Place[] }): ReactNode {
         style={{ height: reorder.listHeight - CARD_GAP }}
         onLayout={onLayout}
       >
-        {places.map((place) => (
+        {renderedPlaces.map((place) => (
           <PlaceRow
             key={place.id}
             place={place}
@@ -93,5 +100,10 @@ export function PlacesScreen(): ReactNode {
   const { t } = useFormatter();
   const places = usePlaces();
   if (places.length === 0) return <NoPlacesScreen title={t('common.tabs.places')} />;
-  return <PlaceListScreen places={places} />;
+  // The list's own hooks run above the provider in `TabScreen`, and would render every row.
+  return (
+    <ScreenFocusProvider>
+      <PlaceListScreen places={places} />
+    </ScreenFocusProvider>
+  );
 }

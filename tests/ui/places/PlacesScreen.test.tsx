@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { HOUR_MS } from '../../../core/time/duration';
 import { prefetchPlaceWeather } from '../../../state/weather/placeWeather';
 import { createRule, HAMBURG, MUNICH, MY_LOCATION, NOW, OSLO } from '../../support/factories';
+import { createForecastOptions } from '../../support/forecastResponse';
 import { createMyLocationOptions, createNumberedPlaces } from '../../support/placeFixtures';
 import { fireLayout, renderApp } from '../../support/renderApp';
 import { advanceTimers, pressButton } from '../../support/screenActions';
@@ -119,6 +120,25 @@ describe('behind another tab', () => {
     await hidePlacesForOneHour();
     await openTab('Places');
     expect(screen.getByText('Rain until 15:35')).toBeVisible();
+  });
+});
+
+describe('a change of units in another tab', () => {
+  async function switchToFahrenheit() {
+    await renderPlaces({ ...createForecastOptions(), places: [MUNICH] });
+    await openTab('Settings');
+    fireEvent.press(screen.getByRole('radio', { name: '°F' }));
+  }
+
+  it('renders no row', async () => {
+    await switchToFahrenheit();
+    expect(screen.getByText('10°', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('applies when the list is shown again', async () => {
+    await switchToFahrenheit();
+    await openTab('Places');
+    expect(screen.getByText('50°')).toBeVisible();
   });
 });
 

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../core/places/place';
-import { getUpcomingHours } from '../../../core/places/placeSummary';
-import { useFormatter, useNow } from '../../../state/hooks';
+import { useFormatter } from '../../../state/hooks';
 import { AlertCountBadge } from '../../alerts/AlertCountBadge';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../components/useLayout';
@@ -49,7 +48,7 @@ function HighAndLow({ rowData }: { rowData: PlaceRowData }): ReactNode {
   );
 }
 
-function StackedContent({ place, rowData }: ContentProps): ReactNode {
+const StackedContent = memo(function StackedContent({ place, rowData }: ContentProps): ReactNode {
   return (
     <View style={styles.main}>
       <NameAndSentence rowData={rowData} />
@@ -57,13 +56,10 @@ function StackedContent({ place, rowData }: ContentProps): ReactNode {
       <AlertCountBadge place={place} weather={rowData.weather} />
     </View>
   );
-}
+});
 
-function InlineContent({ place, rowData }: ContentProps): ReactNode {
-  const formatter = useFormatter();
-  const now = useNow();
+const InlineContent = memo(function InlineContent({ place, rowData }: ContentProps): ReactNode {
   const { width, isWide } = useLayout();
-  const { forecast } = rowData.weather;
   const isBadgeInline = width >= INLINE_BADGE_MIN_WIDTH;
   const badge = <AlertCountBadge place={place} weather={rowData.weather} />;
   return (
@@ -80,10 +76,10 @@ function InlineContent({ place, rowData }: ContentProps): ReactNode {
         </View>
         {!isBadgeInline && badge}
       </View>
-      {isWide && <UpcomingHours hours={getUpcomingHours(place, forecast, now, formatter)} />}
+      {isWide && <UpcomingHours place={place} forecast={rowData.weather.forecast} />}
     </>
   );
-}
+});
 
 /** Memoized, because the list renders again whenever a dragged row passes another. */
 export const PlaceCardContent = memo(function PlaceCardContent({
