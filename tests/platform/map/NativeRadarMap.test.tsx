@@ -4,7 +4,9 @@ import { TurboModuleRegistry } from 'react-native';
 import { NativeRadarMap } from '../../../platform/map/NativeRadarMap';
 import { MAP_COLORS } from '../../../ui/radar/mapColors';
 
-jest.mock('../../../platform/map/mapAssets', () => ({ getMapAssets: () => new Map() }));
+jest.mock('../../../platform/map/installBaseMap', () => ({
+  installBaseMap: async () => 'file:///base-map',
+}));
 
 // The library's JavaScript runs unchanged, so the tests see what its native code would receive.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
@@ -68,10 +70,10 @@ describe('content', () => {
   it('reads tiles and glyphs from local files', async () => {
     await renderMap();
     expect(JSON.parse(screen.getByTestId('radar-map').props.mapStyle)).toMatchObject({
-      glyphs: 'file:///mock/cache/base-map/{fontstack}-{range}.pbf',
+      glyphs: 'file:///base-map/{fontstack}-{range}.pbf',
       sources: {
-        geography: { url: 'pmtiles://file:///mock/cache/base-map/geography.pmtiles' },
-        labels: { url: 'pmtiles://file:///mock/cache/base-map/labels.pmtiles' },
+        geography: { url: 'pmtiles://file:///base-map/geography.pmtiles' },
+        labels: { url: 'pmtiles://file:///base-map/labels.pmtiles' },
       },
     });
   });

@@ -1,11 +1,16 @@
 import { expect, it, jest } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { installBaseMap } from '../../../platform/map/installBaseMap';
 import { getMapAssets } from '../../../platform/map/mapAssets';
 
 jest.mock('../../../platform/map/mapAssets');
 
-const INSTALLED_URL = 'file:///mock/cache/base-map/labels.pmtiles';
+const DIRECTORY_URL = Platform.select({
+  ios: 'file:///mock/cache/base-map',
+  android: 'file:///mock/document/base-map',
+});
+const INSTALLED_URL = `${DIRECTORY_URL}/labels.pmtiles`;
 
 function bundleAsset(content, hash) {
   const file = new File(Paths.cache, `ExponentAsset-${hash}.pmtiles`);
@@ -21,7 +26,7 @@ async function installFirstVersion() {
 }
 
 it('returns the directory URL without a trailing slash', async () => {
-  expect(await installFirstVersion()).toBe('file:///mock/cache/base-map');
+  expect(await installFirstVersion()).toBe(DIRECTORY_URL);
 });
 
 it('copies an asset under its original name', async () => {
