@@ -2,20 +2,18 @@ import { OSLO } from '../support/factories';
 import { expect, test } from './support/app';
 import { scrubTimeline, waitForRadar } from './support/radar';
 
-/** Resolves to the next `count` offsets that the timeline shows, in minutes. */
-async function recordOffsets(page, count) {
-  const valueTexts = await page.getByRole('slider').evaluate(
-    (slider, expectedCount) =>
-      new Promise((resolve) => {
-        const texts = [];
-        new MutationObserver(() => {
-          texts.push(slider.getAttribute('aria-valuetext'));
-          if (texts.length === expectedCount) resolve(texts);
-        }).observe(slider, { attributeFilter: ['aria-valuetext'] });
-      }),
-    count,
-  );
-  return valueTexts.map((text) => (text.startsWith('now') ? 0 : parseInt(text.replace('−', '-'))));
+/** Resolves, once recording has started, to a handle of the growing list of timeline values. */
+function recordValueTexts(page) {
+  return page.getByRole('slider').evaluateHandle((slider) => {
+    const valueTexts = [];
+    const observer = new MutationObserver(() => valueTexts.push(slider.ariaValueText));
+    observer.observe(slider, { attributeFilter: ['aria-valuetext'] });
+    return valueTexts;
+  });
+}
+
+function parseOffsetMinutes(valueText) {
+  return valueText.startsWith('now') ? 0 : parseInt(valueText.replace('−', '-'));
 }
 
 function getRequestedCrops(page) {
@@ -37,10 +35,12 @@ test.describe('a place within radar coverage', () => {
   });
 
   test('acceptance 6: playback advances from −60 to +120 min and loops', async ({ page }) => {
-    const offsets = recordOffsets(page, 39);
+    const valueTexts = await recordValueTexts(page);
     await page.getByRole('button', { name: 'Play' }).tap();
+    await page.waitForFunction((texts) => texts.length >= 39, valueTexts, { timeout: 180_000 });
+    const offsets = (await valueTexts.jsonValue()).slice(0, 39).map(parseOffsetMinutes);
     const fullLoop = Array.from({ length: 37 }, (_, index) => -60 + 5 * index);
-    expect(await offsets).toEqual([...fullLoop, -60, -55]);
+    expect(offsets).toEqual([...fullLoop, -60, -55]);
   });
 
   test('acceptance 6: scrubbing to +30 shows "+30 min"', async ({ app, page }) => {
