@@ -21,6 +21,7 @@ interface OverlayJob {
   store: OverlayStore;
   target: RenderTarget;
   minRunTime: Timestamp;
+  isOnline: boolean;
   signal: AbortSignal;
   /** The time that the user is looking at, which can change while the job runs. */
   getPriorityTime(): Timestamp;
@@ -34,8 +35,9 @@ async function publishFrame(job: OverlayJob, frame: CroppedFrame): Promise<void>
 
   const isReplacement = store.getState().frames.some(({ time }) => time === frame.time);
   // The visible image stays until the map has loaded its replacement.
-  if (isReplacement && frame.time === job.getPriorityTime())
+  if (isReplacement && frame.time === job.getPriorityTime()) {
     await waitForTimeout(IMAGE_LOAD_DELAY_MS);
+  }
   if (signal.aborted) return;
   store.setFrame(frame, image);
   target.renderedFrames.add(frame);
@@ -51,17 +53,17 @@ function findNextFrame(job: OverlayJob, frames: CroppedFrame[]): CroppedFrame | 
 
 /** Downloads and renders every frame that is missing or outdated, nearest to the user's first. */
 export async function runOverlayJob(job: OverlayJob): Promise<void> {
-  const { cache, store, target, minRunTime, signal } = job;
-  const request = { crop: target.area.crop, minRunTime, signal };
+  const { cache, store, target, minRunTime, isOnline, signal } = job;
+  const request = { crop: target.area.crop, minRunTime, isOnline, signal };
 
-  if (!cache.hasFreshFrames(request)) {
+  if (!cache.hasValidRun(request)) {
     store.setState({ status: 'loading' });
     const priorityFrame = await cache.fetchFrame(request, job.getPriorityTime());
     if (priorityFrame) await publishFrame(job, priorityFrame);
     if (signal.aborted) return;
   }
 
-  const frames = await cache.loadFrames(request);
+  const { runTime, frames } = await cache.loadRun(request);
   if (signal.aborted) return;
   store.retainFrames(({ time }) => frames.some((frame) => frame.time === time));
 
@@ -70,5 +72,5 @@ export async function runOverlayJob(job: OverlayJob): Promise<void> {
     await publishFrame(job, frame);
     if (signal.aborted) return;
   }
-  store.setState({ status: 'ready' });
+  store.setState({ status: 'ready', runTime });
 }

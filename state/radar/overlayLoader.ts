@@ -1,3 +1,4 @@
+import { RequestError } from '../../core/http/requestError';
 import { intersectsBounds } from '../../core/map/bounds';
 import { getViewportBounds, type Viewport } from '../../core/map/camera';
 import type { BrightSkyClient } from '../../core/providers/brightSky/client';
@@ -16,6 +17,7 @@ export interface OverlayRequest {
   colors: readonly string[];
   /** The run of the place's nowcast, so that the map is never older than the rain bars. */
   minRunTime: Timestamp;
+  isOnline: boolean;
 }
 
 interface OverlayLoader {
@@ -28,7 +30,7 @@ interface OverlayLoader {
   clearOverlay(): void;
 }
 
-/** Runs one job at a time. A request for another area or colour scheme aborts the running one. */
+/** Runs one job at a time. A change of area, colour scheme or `isOnline` aborts the running one. */
 export function createOverlayLoader(
   client: Pick<BrightSkyClient, 'fetchRadarRun'>,
   services: Pick<HeadlessServices, 'clock' | 'logger' | 'frameStore' | 'createUuid'>,
@@ -72,14 +74,15 @@ export function createOverlayLoader(
   }
 
   async function loadOverlay(request: OverlayRequest): Promise<void> {
+    if (request.isOnline !== latestRequest?.isOnline) abortLoading();
     latestRequest = request;
     const target = updateTarget(request);
     if (jobController) return;
     jobController = new AbortController();
     const { signal } = jobController;
-    const { minRunTime } = request;
+    const { minRunTime, isOnline } = request;
     try {
-      await runOverlayJob({ cache, store, target, minRunTime, signal, getPriorityTime });
+      await runOverlayJob({ cache, store, target, minRunTime, isOnline, signal, getPriorityTime });
       if (signal.aborted) return;
       jobController = null;
       if (latestRequest.minRunTime > minRunTime) await loadOverlay(latestRequest);
@@ -87,7 +90,7 @@ export function createOverlayLoader(
       if (signal.aborted) return;
       logger.warn(`radar overlay failed: ${String(error)}`);
       // A retry must download a damaged frame again.
-      cache.clearEntries();
+      if (error instanceof RequestError && error.kind === 'malformed') cache.clearEntries();
       clearOverlay();
       store.setState({ status: 'failed' });
     }

@@ -3,9 +3,12 @@ import type { Bounds } from '../../core/map/bounds';
 import type { RadarFrame } from '../../core/radar/radarRun';
 import type { OverlayFrame } from '../../core/radar/timeline';
 import type { FrameStore, OverlayImage } from '../../core/services/radarMap';
+import type { Timestamp } from '../../core/time/duration';
 
 export interface OverlayState {
   status: 'loading' | 'ready' | 'failed';
+  /** The run that `frames` show while the status is "ready". */
+  runTime: Timestamp;
   /** At most one per time. */
   frames: OverlayFrame[];
   /** The images of `frames`, and one that the map is still loading. */
@@ -26,7 +29,12 @@ interface OverlayStoreServices {
 }
 
 export function createOverlayStore({ frameStore, createUuid }: OverlayStoreServices): OverlayStore {
-  const store = createStore<OverlayState>(() => ({ status: 'loading', frames: [], images: [] }));
+  const store = createStore<OverlayState>(() => ({
+    status: 'loading',
+    runTime: 0,
+    frames: [],
+    images: [],
+  }));
 
   function setFrames(frames: OverlayFrame[]): void {
     const usedImages = new Set(frames.map((frame) => frame.image));

@@ -15,7 +15,7 @@ export interface RadarOverlay extends Omit<OverlayState, 'status'> {
 
 /** Keeps the overlay up to date while `isVisible`, and does no work otherwise. */
 export function useRadarOverlay(
-  { viewport, colors, minRunTime }: OverlayRequest,
+  { viewport, colors, minRunTime }: Omit<OverlayRequest, 'isOnline'>,
   isVisible: boolean,
 ): RadarOverlay {
   const { providers, services } = useRuntime();
@@ -26,12 +26,12 @@ export function useRadarOverlay(
   const isInView = useMemo(() => isCoverageVisible(viewport), [viewport]);
 
   const reloadOverlay = useCallback(() => {
-    if (isVisible && isInView) void loader.loadOverlay({ viewport, colors, minRunTime });
+    if (isVisible && isInView) void loader.loadOverlay({ viewport, colors, minRunTime, isOnline });
     else loader.abortLoading();
-  }, [loader, isVisible, isInView, viewport, colors, minRunTime]);
+  }, [loader, isVisible, isInView, viewport, colors, minRunTime, isOnline]);
 
-  // Each minute and each reconnect refreshes expired frames or retries after a failure.
-  useEffect(reloadOverlay, [reloadOverlay, now, isOnline]);
+  // Each minute refreshes expired frames or retries after a failure.
+  useEffect(reloadOverlay, [reloadOverlay, now]);
   useEffect(() => loader.clearOverlay, [loader]);
 
   return {

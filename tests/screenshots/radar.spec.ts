@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../core/time/duration';
 import { DEVICES, expect, test } from '../e2e/support/app';
 import { scrubTimeline, waitForMap, waitForRadar } from '../e2e/support/radar';
 import {
@@ -64,6 +65,14 @@ test('no places', async ({ app, page }) => {
 test('loading', async ({ app, page }) => {
   await app.launch({ ...DEFAULT_OPTIONS, scenario: { radarFault: 'hanging' } });
   await app.saveScreenshots('radar-loading', () => waitForMap(page));
+});
+
+test('offline', async ({ app, page }) => {
+  await app.launch(DEFAULT_OPTIONS);
+  await waitForRadar(page);
+  await app.updateEnvironment({ isOnline: false, clockOffsetMs: 37 * MINUTE_MS });
+  await expect(page.getByText('Updated 42 min ago')).toBeVisible();
+  await app.saveScreenshots('radar-offline', () => waitForRadar(page));
 });
 
 test('scrubbed', async ({ app, page }) => {

@@ -24,7 +24,7 @@ export function PlaceRadar({ place }: { place: Place }): ReactNode {
   const { nowcast } = usePlaceWeather(place).weather;
 
   const camera = useRadarCamera(place);
-  const { status, frames, images, setPriorityOffset, reloadOverlay } = useRadarOverlay(
+  const { status, runTime, frames, images, setPriorityOffset, reloadOverlay } = useRadarOverlay(
     { viewport: camera.viewport, colors: radarClasses, minRunTime: nowcast?.runTime ?? 0 },
     isVisible,
   );
@@ -44,7 +44,9 @@ export function PlaceRadar({ place }: { place: Place }): ReactNode {
         onCameraChange={camera.setCurrentCamera}
       />
       <MapControlsLayout
-        notices={<RadarNotices place={place} status={status} onRetry={reloadOverlay} />}
+        notices={
+          <RadarNotices place={place} status={status} runTime={runTime} onRetry={reloadOverlay} />
+        }
       >
         <MapToolbar hasLegend={hasTimeline} onRecenter={camera.showPlace} />
         {hasTimeline ? (

@@ -1,16 +1,17 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../core/places/coordinates';
 import { isInRadarCoverage } from '../../core/radar/coverage';
 import { isRadarRunStale } from '../../core/radar/nowcast';
-import { useFormatter, useNow } from '../../state/hooks';
+import type { Timestamp } from '../../core/time/duration';
+import { useFormatter, useNow, useSession } from '../../state/hooks';
 import type { RadarOverlay } from '../../state/radar/useRadarOverlay';
 import { useRuntime } from '../../state/RuntimeProvider';
 import { prefetchPlaceWeather } from '../../state/weather/placeWeather';
-import { usePlaceWeather } from '../../state/weather/usePlaceWeather';
 import { RADIUS, SPACING, usePalette } from '../../theme';
 import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
@@ -21,6 +22,7 @@ import { MapText } from './MapText';
 interface RadarNoticesProps {
   place: Coordinates;
   status: RadarOverlay['status'];
+  runTime: Timestamp;
   onRetry(): void;
 }
 
@@ -37,12 +39,22 @@ function LoadingNotice(): ReactNode {
   );
 }
 
-export function RadarNotices({ place, status, onRetry }: RadarNoticesProps): ReactNode {
+/** Names the age of a run that cannot be updated or is stale. */
+function RunAgeBanner({ runTime }: { runTime: Timestamp }): ReactNode {
   const { t, formatDataAge } = useFormatter();
-  const runtime = useRuntime();
   const now = useNow();
-  const { nowcast } = usePlaceWeather(place).weather;
-  const isDelayed = status === 'ready' && nowcast !== null && isRadarRunStale(nowcast.runTime, now);
+  const isOnline = useSession((session) => session.isOnline);
+  const ageText = formatDataAge(now - runTime);
+  if (!isOnline) {
+    return <Banner icon={WifiSlashIcon} title={ageText} message={t('radar.offline')} />;
+  }
+  if (!isRadarRunStale(runTime, now)) return null;
+  return <Banner icon={ClockIcon} title={t('radar.delayed')} message={ageText} />;
+}
+
+export function RadarNotices({ place, status, runTime, onRetry }: RadarNoticesProps): ReactNode {
+  const { t } = useFormatter();
+  const runtime = useRuntime();
 
   function retryRadar(): void {
     onRetry();
@@ -66,13 +78,7 @@ export function RadarNotices({ place, status, onRetry }: RadarNoticesProps): Rea
             <Banner icon={ArrowClockwiseIcon} title={t('radar.unavailable')} />
           </Touchable>
         )}
-        {isDelayed && (
-          <Banner
-            icon={ClockIcon}
-            title={t('radar.delayed')}
-            message={formatDataAge(now - nowcast.runTime)}
-          />
-        )}
+        {status === 'ready' && <RunAgeBanner runTime={runTime} />}
       </ScrollView>
       {status === 'loading' && <LoadingNotice />}
     </View>

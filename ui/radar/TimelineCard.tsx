@@ -25,12 +25,7 @@ interface TimelineCardProps {
   playback: Playback;
 }
 
-export function TimelineCard({
-  place,
-
-  slots,
-  playback,
-}: TimelineCardProps): ReactNode {
+export function TimelineCard({ place, slots, playback }: TimelineCardProps): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
   const { weather, isNowcastPending } = usePlaceWeather(place);

@@ -16,27 +16,32 @@ import type { CroppedFrame } from './frameRenderer';
 /** Enough to switch between a few places. One entry is 11 MB at worst. */
 const MAX_ENTRY_COUNT = 3;
 
-interface CacheEntry {
+interface CachedRun {
+  runTime: Timestamp;
+  frames: CroppedFrame[];
+}
+
+interface CacheEntry extends CachedRun {
   /** Every frame covers at least this crop. */
   crop: GridCrop;
   requestedAt: Timestamp;
-  runTime: Timestamp;
-  frames: CroppedFrame[];
 }
 
 interface FrameRequest {
   crop: GridCrop;
   /** A run known from another request. A cached run before it is outdated. */
   minRunTime: Timestamp;
+  /** When false, an outdated run stays valid for as long as it has a frame for the current step. */
+  isOnline: boolean;
   signal: AbortSignal;
 }
 
 export interface FrameCache {
-  hasFreshFrames(request: FrameRequest): boolean;
+  hasValidRun(request: FrameRequest): boolean;
   /** A single frame, which arrives long before all of them; null when it does not exist. */
   fetchFrame(request: FrameRequest, time: Timestamp): Promise<CroppedFrame | null>;
   /** All frames from −60 to +120 min. A frame that has not changed keeps its identity. */
-  loadFrames(request: FrameRequest): Promise<CroppedFrame[]>;
+  loadRun(request: FrameRequest): Promise<CachedRun>;
   clearEntries(): void;
 }
 
@@ -47,6 +52,11 @@ function containsCrop(outer: GridCrop, inner: GridCrop): boolean {
     outer.bottom >= inner.bottom &&
     outer.right >= inner.right
   );
+}
+
+function isEntryValid(entry: CacheEntry, request: FrameRequest, now: Timestamp): boolean {
+  if (!request.isOnline) return entry.frames.some(({ time }) => time === getCurrentStepTime(now));
+  return now - entry.requestedAt < RADAR_CACHE_MS && entry.runTime >= request.minRunTime;
 }
 
 function toCroppedFrames({ frames, crop }: RadarRun): CroppedFrame[] {
@@ -64,11 +74,9 @@ export function createFrameCache(
     return entries.find((entry) => containsCrop(entry.crop, crop));
   }
 
-  function findFreshEntry({ crop, minRunTime }: FrameRequest): CacheEntry | undefined {
-    const entry = findEntry(crop);
-    const isFresh =
-      entry && clock.now() - entry.requestedAt < RADAR_CACHE_MS && entry.runTime >= minRunTime;
-    return isFresh ? entry : undefined;
+  function findValidEntry(request: FrameRequest): CacheEntry | undefined {
+    const entry = findEntry(request.crop);
+    return entry && isEntryValid(entry, request, clock.now()) ? entry : undefined;
   }
 
   async function fetchEntry({ crop, signal }: FrameRequest): Promise<CacheEntry> {
@@ -102,13 +110,13 @@ export function createFrameCache(
     }
   }
 
-  async function loadFrames(request: FrameRequest): Promise<CroppedFrame[]> {
-    const freshEntry = findFreshEntry(request);
-    if (freshEntry) return freshEntry.frames;
+  async function loadRun(request: FrameRequest): Promise<CachedRun> {
+    const validEntry = findValidEntry(request);
+    if (validEntry) return validEntry;
     const entry = await fetchEntry(request);
     const otherEntries = entries.filter(({ crop }) => !containsCrop(entry.crop, crop));
     entries = [entry, ...otherEntries].slice(0, MAX_ENTRY_COUNT);
-    return entry.frames;
+    return entry;
   }
 
   function clearEntries(): void {
@@ -116,9 +124,9 @@ export function createFrameCache(
   }
 
   return {
-    hasFreshFrames: (request) => findFreshEntry(request) !== undefined,
+    hasValidRun: (request) => findValidEntry(request) !== undefined,
     fetchFrame,
-    loadFrames,
+    loadRun,
     clearEntries,
   };
 }

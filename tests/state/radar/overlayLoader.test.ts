@@ -15,11 +15,12 @@ import {
 } from '../../support/radarFrames';
 
 /** A tiny viewport keeps the frames small. */
-function createRequest({ colors = RAIN_COLORS, ...viewport } = {}) {
+function createRequest({ colors = RAIN_COLORS, isOnline = true, ...viewport } = {}) {
   return {
     viewport: createViewport({ width: 60, height: 60, zoom: 9, ...viewport }),
     colors,
     minRunTime: 0,
+    isOnline,
   };
 }
 
@@ -169,6 +170,25 @@ describe('a later load', () => {
   });
 });
 
+describe('an offline load', () => {
+  it('replaces a refresh that is waiting for the network', async () => {
+    const { store, clock, scenario, loadOverlay } = await createFilledLoader();
+    scenario.radarFault = 'hanging';
+    clock.time += 5 * MINUTE_MS;
+    void loadOverlay(createRequest());
+    await loadOverlay(createRequest({ isOnline: false }));
+    expect(store.getState().status).toBe('ready');
+  });
+
+  it('restores the cached run after a request for another area has failed', async () => {
+    const { store, fetch, loadOverlay } = await createFilledLoader();
+    fetch.mockRejectedValue(new TypeError('Network request failed'));
+    await loadOverlay(createRequest({ center: HAMBURG, isOnline: false }));
+    await loadOverlay(createRequest({ isOnline: false }));
+    expect(store.getState()).toMatchObject({ status: 'ready', frames: { length: 37 } });
+  });
+});
+
 describe('a failure', () => {
   it.each(['serverError', 'rateLimited', 'malformed'])(
     'of kind %s removes the overlay and its files',
@@ -177,7 +197,7 @@ describe('a failure', () => {
       scenario.radarFault = radarFault;
       clock.time += 5 * MINUTE_MS;
       await loadOverlay(createRequest());
-      expect(store.getState()).toEqual({ status: 'failed', frames: [], images: [] });
+      expect(store.getState()).toEqual({ status: 'failed', runTime: NOW, frames: [], images: [] });
       expect(frameStore.images.size).toBe(0);
     },
   );
@@ -190,7 +210,7 @@ describe('a failure', () => {
     const { store, fetch, loadOverlay } = createLoader();
     fetch.mockResolvedValueOnce(createFrameResponse(compressedCells));
     await loadOverlay(createRequest());
-    expect(store.getState()).toEqual({ status: 'failed', frames: [], images: [] });
+    expect(store.getState()).toEqual({ status: 'failed', runTime: 0, frames: [], images: [] });
   });
 
   it('results from a frame file that cannot be written', async () => {

@@ -140,4 +140,47 @@ describe('without current frames', () => {
     await renderRadar({ scenario: { radarDelayMinutes: 65 } });
     expect(screen.getByText('The radar is delayed')).toBeVisible();
   });
+
+  it('a delayed run shows its age for a place outside coverage too', async () => {
+    await renderRadar({ places: [OSLO], scenario: { radarDelayMinutes: 25 } });
+    await panMapTo(HAMBURG);
+    expect(screen.getByText('Updated 25 min ago')).toBeVisible();
+  });
+});
+
+describe('offline after loading', () => {
+  async function renderOfflineRadar(elapsedMinutes) {
+    const app = await renderRadar();
+    await app.updateEnvironment({ isOnline: false });
+    await app.updateEnvironment({ fixedTime: NOW + elapsedMinutes * MINUTE_MS });
+    await finishLoading();
+    return app;
+  }
+
+  it('the frames stay on the map', async () => {
+    await renderOfflineRadar(42);
+    expect(countImagesAt(MUNICH)).toBe(37);
+  });
+
+  it('a banner shows their age', async () => {
+    await renderOfflineRadar(42);
+    expect(screen.getByText('Updated 42 min ago')).toBeVisible();
+  });
+
+  it('the frame of now is labelled as a forecast', async () => {
+    await renderOfflineRadar(42);
+    expect(screen.getByText('14:55 · forecast')).toBeVisible();
+  });
+
+  it('a reconnect replaces it with an observation', async () => {
+    const { updateEnvironment } = await renderOfflineRadar(42);
+    await updateEnvironment({ isOnline: true });
+    await finishLoading();
+    expect(screen.getByText('14:55 · observed')).toBeVisible();
+  });
+
+  it('the radar is unavailable once the last frame has passed', async () => {
+    await renderOfflineRadar(125);
+    expect(screen.getByRole('button', { name: 'Radar unavailable, retry' })).toBeVisible();
+  });
 });

@@ -4,14 +4,14 @@ import { MINUTE_MS } from '../../../../core/time/duration';
 import { NOW } from '../../../support/factories';
 import { createProviderClients } from '../../../support/providerClients';
 
-function createRequest({ left = 600, size = 20, minRunTime = 0 } = {}) {
-  return { crop: { top: 900, left, bottom: 900 + size, right: left + size }, minRunTime };
+function createRequest({ left = 600, size = 20, minRunTime = 0, isOnline = true } = {}) {
+  return { crop: { top: 900, left, bottom: 900 + size, right: left + size }, minRunTime, isOnline };
 }
 
 async function createFilledCache(scenario = {}) {
   const clients = createProviderClients(scenario);
   const cache = createFrameCache(clients.brightSky, clients.clock);
-  const frames = await cache.loadFrames(createRequest());
+  const { frames } = await cache.loadRun(createRequest());
   return { ...clients, cache, frames };
 }
 
@@ -29,7 +29,7 @@ it.each([
 ])('after %d min has sent %d requests in total', async (ageMinutes, requestCount) => {
   const { cache, clock, fetch } = await createFilledCache();
   clock.time += ageMinutes * MINUTE_MS;
-  await cache.loadFrames(createRequest());
+  await cache.loadRun(createRequest());
   expect(fetch).toHaveBeenCalledTimes(requestCount);
 });
 
@@ -37,22 +37,31 @@ it.each([
   ['a smaller crop', true, { size: 10 }],
   ['a larger crop', false, { size: 30 }],
   ['a newer run', false, { minRunTime: NOW + 5 * MINUTE_MS }],
-])('has fresh frames for %s: %s', async (_, expected, request) => {
+])('has a valid run for %s: %s', async (_, expected, request) => {
   const { cache } = await createFilledCache();
-  expect(cache.hasFreshFrames(createRequest(request))).toBe(expected);
+  expect(cache.hasValidRun(createRequest(request))).toBe(expected);
+});
+
+it.each([
+  [124, true],
+  [125, false],
+])('has a valid run after %d min offline: %s', async (ageMinutes, expected) => {
+  const { cache, clock } = await createFilledCache();
+  clock.time += ageMinutes * MINUTE_MS;
+  expect(cache.hasValidRun(createRequest({ isOnline: false }))).toBe(expected);
 });
 
 it('does not download observed frames again', async () => {
   const { cache, clock, getLastRequest } = await createFilledCache();
   clock.time += 10 * MINUTE_MS;
-  await cache.loadFrames(createRequest());
+  await cache.loadRun(createRequest());
   expect(getLastRequest().query.date).toBe('2027-04-11T12:20:00.000Z');
 });
 
 it('joins the kept and the new frames to one frame per step', async () => {
   const { cache, clock } = await createFilledCache();
   clock.time += 10 * MINUTE_MS;
-  const frames = await cache.loadFrames(createRequest());
+  const { frames } = await cache.loadRun(createRequest());
   expect(frames.map(({ time }) => (time - clock.time) / MINUTE_MS)).toEqual(
     Array.from({ length: 37 }, (_, index) => -60 + 5 * index),
   );
@@ -63,8 +72,8 @@ it.each([
   [[100, 200, 300], false],
 ])('after further crops at columns %j still holds the first: %s', async (columns, expected) => {
   const { cache } = await createFilledCache();
-  for (const left of columns) await cache.loadFrames(createRequest({ left }));
-  expect(cache.hasFreshFrames(createRequest())).toBe(expected);
+  for (const left of columns) await cache.loadRun(createRequest({ left }));
+  expect(cache.hasValidRun(createRequest())).toBe(expected);
 });
 
 it('returns null for a single frame beyond the newest run', async () => {
