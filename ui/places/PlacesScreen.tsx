@@ -96,14 +96,18 @@ function PlaceListScreen({ places }: { places: readonly Place[] }): ReactNode {
   );
 }
 
-export function PlacesScreen(): ReactNode {
+function PlacesContent(): ReactNode {
   const { t } = useFormatter();
   const places = usePlaces();
   if (places.length === 0) return <NoPlacesScreen title={t('common.tabs.places')} />;
-  // The list's own hooks run above the provider in `TabScreen`, and would render every row.
+  return <PlaceListScreen places={places} />;
+}
+
+/** Has its own provider, because the hooks above the one in `TabScreen` render every row. */
+export function PlacesScreen(): ReactNode {
   return (
     <ScreenFocusProvider>
-      <PlaceListScreen places={places} />
+      <PlacesContent />
     </ScreenFocusProvider>
   );
 }
