@@ -34,7 +34,7 @@ test.describe('a place within radar coverage', () => {
     await waitForRadar(page);
   });
 
-  test('acceptance 6: playback advances from −60 to +120 min and loops', async ({ page }) => {
+  test('check 6: playback advances from −60 to +120 min and loops', async ({ page }) => {
     const valueTexts = await recordValueTexts(page);
     await page.getByRole('button', { name: 'Play' }).tap();
     await page.waitForFunction((texts) => texts.length >= 39, valueTexts, { timeout: 180_000 });
@@ -43,7 +43,7 @@ test.describe('a place within radar coverage', () => {
     expect(offsets).toEqual([...fullLoop, -60, -55]);
   });
 
-  test('acceptance 6: scrubbing to +30 shows "+30 min"', async ({ app, page }) => {
+  test('check 6: scrubbing to +30 shows "+30 min"', async ({ app, page }) => {
     await scrubTimeline(app, page, 30);
     await expect(page.getByText('+30 min')).toBeVisible();
     await expect(page.getByText('14:45 · forecast')).toBeVisible();
@@ -57,7 +57,7 @@ test.describe('a place within radar coverage', () => {
   });
 });
 
-test('acceptance 7: a place outside coverage shows the coverage banner', async ({ app, page }) => {
+test('check 7: a place outside coverage shows the coverage banner', async ({ app, page }) => {
   await app.launch({ places: [OSLO] });
   await app.openTab('Radar');
   await waitForRadar(page);
