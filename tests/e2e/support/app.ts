@@ -16,6 +16,8 @@ export const DEVICES = {
 };
 
 const DRAG_STEP_COUNT = 10;
+/** A touch that ends while it moves starts a fling, and Chromium then drops the next tap's click. */
+const TOUCH_END_DELAY_MS = 150;
 
 async function createAppDriver(page) {
   const devTools = await page.context().newCDPSession(page);
@@ -78,6 +80,7 @@ async function createAppDriver(page) {
     },
 
     async endTouch() {
+      await page.waitForTimeout(TOUCH_END_DELAY_MS);
       await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
 
