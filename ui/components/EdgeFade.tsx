@@ -20,7 +20,7 @@ export const EdgeFade = memo(function EdgeFade({ edge, height }: EdgeFadeProps):
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={edgeY} y2={1 - edgeY}>
             <Stop offset={0} stopColor={background} stopOpacity={1} />
-            <Stop offset={0.45} stopColor={background} stopOpacity={0.92} />
+            <Stop offset={0.45} stopColor={background} stopOpacity={0.98} />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
         </Defs>

@@ -6,6 +6,9 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { useLayout } from './useLayout';
 
+/** In a narrower window the text needs the icon's space. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 340;
+
 interface RowProps extends AccessibilityProps {
   title: ReactNode;
   titleColor?: ColorToken;
@@ -32,10 +35,11 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactNode {
   const palette = usePalette();
-  const { hasLargeText } = useLayout();
+  const { width, hasLargeText } = useLayout();
+  const isIconVisible = width >= MIN_WINDOW_WIDTH_FOR_ICON && !hasLargeText;
   const content = (
     <>
-      {icon && !hasLargeText && <IconTile icon={icon} color={iconColor} />}
+      {icon && isIconVisible && <IconTile icon={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text weight="semibold" color={titleColor}>
           {title}
