@@ -6,7 +6,7 @@ export const privacyMessages = defineMessages({
     title: 'What leaves this phone',
     summary: 'Who gets which data',
     introduction:
-      'The names you give your places and your exact position stay with you. Each service that the app contacts sees your IP address.',
+      'The names you give your places and your exact position are sent to no server. Each service that the app contacts sees your IP address.',
     alertServer: {
       name: 'Nieselo’s alert server',
       when: 'Only while you have an alert',
@@ -37,7 +37,7 @@ export const privacyMessages = defineMessages({
     title: 'Was dein Gerät verlässt',
     summary: 'Wer welche Daten erhält',
     introduction:
-      'Die Namen, die du deinen Orten gibst, und deine genaue Position bleiben bei dir. Jeder Dienst, den die App aufruft, sieht deine IP-Adresse.',
+      'Die Namen, die du deinen Orten gibst, und deine genaue Position gehen an keinen Server. Jeder Dienst, den die App aufruft, sieht deine IP-Adresse.',
     alertServer: {
       name: 'Warnserver von Nieselo',
       when: 'Nur wenn du Warnungen nutzt',
